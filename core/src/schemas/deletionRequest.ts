@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { MAX_DELETION_PROJECT_COUNT } from '../limits';
+import { datetimeSchema, idSchema } from './fields';
+
+export const newDeletionRequestSchema = z.object({
+  id: idSchema,
+  requestedAt: datetimeSchema,
+  projectIds: z.array(idSchema).max(MAX_DELETION_PROJECT_COUNT),
+});
+export type NewDeletionRequest = z.infer<typeof newDeletionRequestSchema>;
+
+export const deletionRequestSchema = newDeletionRequestSchema.extend({
+  userId: z.string(),
+  status: z.enum(['sent', 'done']),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+export const deletionRequestListSchema = z.object({
+  deletionRequests: z.array(deletionRequestSchema),
+});

@@ -1,0 +1,11 @@
+export type * from './authorization';
+export type * from './deviceServices';
+export type * from './files';
+export type * from './location';
+export type * from './map';
+export type * from './network';
+export type * from './notifications';
+export type * from './permissions';
+export type * from './sqlite';
+export type * from './system';
+export type * from './views';

@@ -54,7 +54,10 @@ export interface DraggableMarker {
   onDragEnd: (position: Position) => void;
 }
 
-/** The view fills its parent. It draws `sources` on `backgroundColor` until a base map loads. */
+/**
+ * The view fills its parent and draws `sources` on `backgroundColor` until a base map loads.
+ * North is always up: it has no rotation, pitch, compass or scale bar.
+ */
 export interface MapViewProps {
   accessibilityLabel: string;
   colorScheme: 'light' | 'dark';
@@ -66,6 +69,10 @@ export interface MapViewProps {
   /** Applied on mount, and again whenever its identity changes. */
   cameraTarget: MapCameraTarget;
   draggableMarker?: DraggableMarker;
+  /** Offset of the base map's logo and attribution from the view's bottom left corner. */
+  attributionOffsetPx: Pick<MapPadding, 'bottom' | 'left'>;
+  /** Called at least once while a gesture moves the camera, and never for a `cameraTarget`. */
+  onCameraGesture?: () => void;
   /** Called when the camera stops, after a gesture or a `cameraTarget`. */
   onCameraIdle?: (camera: MapCamera) => void;
   /** Called for a press that hits no feature of a pressable source. */

@@ -1,0 +1,5 @@
+export type { ApiClientOptions, TransferFile } from './ApiTransport';
+export type { Credentials } from './authentication';
+export { createApiClient, type ApiClient } from './createApiClient';
+export { hasErrorCode, HttpError, NetworkError } from './errors';
+export { createOAuthApi, type OAuthApi, type TokenPair } from './oauthApi';

@@ -37,9 +37,11 @@ export interface MapCamera {
 }
 
 /** `zoom` is absolute. Without `center`, the camera keeps its current center. */
-export type MapCameraTarget = { durationMs: number } & (
-  { center?: Position; zoom: number } | { bounds: MapBounds; paddingPx: MapPadding }
-);
+export interface MapCameraTarget {
+  center?: Position;
+  zoom: number;
+  durationMs: number;
+}
 
 export interface MapFeaturePress {
   sourceId: string;

@@ -22,6 +22,13 @@ export interface RouteLength {
   gapLengthM: number;
 }
 
+export type SegmentVisitor = (
+  from: TimedPosition,
+  to: TimedPosition,
+  kind: SegmentKind,
+  distanceM: number,
+) => void;
+
 /** Returns the haversine distance. */
 export function calculateDistanceM(from: Position, to: Position): number {
   const latitudeSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
@@ -42,8 +49,15 @@ export function classifySegment(distanceM: number, durationMs: number): SegmentK
   return elapsedMs > GAP_THRESHOLD_MS ? 'gap' : 'continuous';
 }
 
+export function getSegmentKind(from: TimedPosition, to: TimedPosition): SegmentKind {
+  return classifySegment(calculateDistanceM(from, to), to.timeMs - from.timeMs);
+}
+
 /** `points` are consecutive kept points of one local date, in id order. */
-export function calculateRouteLength(points: readonly TimedPosition[]): RouteLength {
+export function calculateRouteLength(
+  points: readonly TimedPosition[],
+  visitSegment?: SegmentVisitor,
+): RouteLength {
   let lengthM = 0;
   let gapLengthM = 0;
   let previousPoint: TimedPosition | undefined;
@@ -53,6 +67,7 @@ export function calculateRouteLength(points: readonly TimedPosition[]): RouteLen
       const segmentKind = classifySegment(distanceM, point.timeMs - previousPoint.timeMs);
       if (segmentKind !== 'overspeed') lengthM += distanceM;
       if (segmentKind === 'gap') gapLengthM += distanceM;
+      visitSegment?.(previousPoint, point, segmentKind, distanceM);
     }
     previousPoint = point;
   }

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { TYPOGRAPHY, useTheme, type ColorName, type TextVariant } from '../../theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Uses tabular numerals, so a changing figure keeps its width. */
+  isNumeric?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  isCentered,
+  isNumeric,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color] },
+        styles.base,
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // `flexShrink` makes text wrap inside a row.
+  base: { flexShrink: 1, includeFontPadding: false },
+  centered: { textAlign: 'center' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

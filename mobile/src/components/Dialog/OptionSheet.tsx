@@ -1,0 +1,88 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { createThemedStyles, RADII, SPACING } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import type { SelectOption } from '../ChipRow';
+import { Icon } from '../Icon';
+import { Column } from '../Stack';
+import { Touchable } from '../Touchable';
+import { Overlay } from './Overlay';
+
+export interface SheetOption<Value> extends SelectOption<Value> {
+  description?: string;
+  isDestructive?: boolean;
+}
+
+export interface OptionSheetOptions<Value> {
+  title: string;
+  options: readonly SheetOption<Value>[];
+  selectedValue?: Value;
+}
+
+export interface OptionSheetProps<Value> extends OptionSheetOptions<Value> {
+  onClose: (value: Value | undefined) => void;
+}
+
+export function OptionSheet<Value>({
+  title,
+  options,
+  selectedValue,
+  onClose,
+}: OptionSheetProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dismissSheet = (): void => onClose(undefined);
+
+  function renderOption({ item: option }: { item: SheetOption<Value> }): ReactElement {
+    const isSelected = option.value === selectedValue;
+    const color = option.isDestructive ? 'error' : 'textPrimary';
+    return (
+      <Touchable
+        aria-label={option.label}
+        {...(selectedValue !== undefined && { role: 'radio', 'aria-checked': isSelected })}
+        onPress={() => onClose(option.value)}
+        style={[styles.option, isSelected && styles.selected]}>
+        {option.icon && <Icon icon={option.icon} color={color} />}
+        <Column isFlexible>
+          <AppText variant="rowTitle" color={color} numberOfLines={2}>
+            {option.label}
+          </AppText>
+          {!!option.description && (
+            <AppText variant="caption" color="textSecondary">
+              {option.description}
+            </AppText>
+          )}
+        </Column>
+        {isSelected && <Icon icon={Check} color="primary" />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Overlay label={title} alignment="flex-end" onDismiss={dismissSheet}>
+      <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      <FlatList data={options} renderItem={renderOption} style={styles.list} />
+      <Button variant="tonal" isCompact label={t('common.cancel')} onPress={dismissSheet} />
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  title: { flexShrink: 0, marginHorizontal: SPACING.md, marginTop: SPACING.sm },
+  list: { flexGrow: 0 },
+  option: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.md,
+  },
+  selected: { backgroundColor: colors.primaryContainer },
+}));

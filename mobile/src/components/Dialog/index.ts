@@ -1,0 +1,2 @@
+export * from './DialogProvider';
+export type { SheetOption } from './OptionSheet';

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACING } from '../../theme';
+
+export interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  /** Takes the remaining space of its parent. */
+  isFlexible?: boolean;
+}
+
+export interface RowProps extends StackProps {
+  isWrapping?: boolean;
+}
+
+export function Column({ gap, isFlexible, style, ...viewProps }: StackProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]}
+    />
+  );
+}
+
+export function Row({ gap = 'sm', isWrapping, style, ...stackProps }: RowProps): ReactElement {
+  return (
+    <Column {...stackProps} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,60 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { parseErrorCode } from '../../store/errorCodes';
+import { MIN_TOUCH_SIZE } from '../../theme';
+import { useDialogs } from '../Dialog';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+
+export interface SyncIndicatorProps {
+  syncState: 'pending' | 'synced' | 'error';
+  lastError: string | null;
+  onRetry: () => unknown;
+}
+
+function RetryButton({ lastError, onRetry }: SyncIndicatorProps): ReactElement {
+  const { t } = useTranslation();
+  const { showConfirmation } = useDialogs();
+  const [explainError] = useAsyncAction(async () => {
+    const shouldRetry = await showConfirmation({
+      title: t('common.syncState.error'),
+      message: `${t(`errors.${parseErrorCode(lastError)}`)}\n${t('common.syncState.storedLocally')}`,
+      confirmLabel: t('common.retry'),
+      cancelLabel: t('common.close'),
+    });
+    if (shouldRetry) await onRetry();
+  });
+  return (
+    <IconButton
+      icon={RotateCw}
+      variant="danger"
+      label={t('common.syncState.showError')}
+      onPress={explainError}
+    />
+  );
+}
+
+/** In state `error` it is a button, so it must be a sibling of a row's touchable, not a child. */
+export function SyncIndicator(props: SyncIndicatorProps): ReactElement {
+  const { t } = useTranslation();
+  const { syncState } = props;
+  if (syncState === 'error') return <RetryButton {...props} />;
+  return (
+    <View style={styles.container}>
+      <Icon
+        icon={syncState === 'synced' ? CloudCheck : CloudUpload}
+        color={syncState === 'synced' ? 'primary' : 'warning'}
+        label={t(`common.syncState.${syncState}`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: MIN_TOUCH_SIZE, alignItems: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,23 @@
+import type { Locale } from '@ovoo/core';
+import { mapValues } from 'es-toolkit';
+import * as common from './resources/common';
+import * as errors from './resources/errors';
+import * as map from './resources/map';
+import * as pins from './resources/pins';
+import * as projectDetail from './resources/projectDetail';
+import * as session from './resources/session';
+
+const NAMESPACES = {
+  common,
+  errors,
+  map,
+  pins,
+  projectDetail,
+  session,
+};
+
+export type Translations = { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['ko'] };
+
+export function getTranslations(locale: Locale): Translations {
+  return mapValues(NAMESPACES, namespace => namespace[locale]) as Translations;
+}

@@ -1,7 +1,5 @@
 // Every resolver is commutative, associative and idempotent, so replicas converge in any sync order.
-import type { DocumentVersion } from './schemas/document';
 import type { Tombstone } from './schemas/fields';
-import type { PhotoVersion } from './schemas/photo';
 import type { PinVersion } from './schemas/pin';
 import type { Project, ProjectVersion } from './schemas/project';
 
@@ -89,9 +87,6 @@ export function resolvePinConflict(left: PinVersion, right: PinVersion): PinVers
 }
 
 /** Photos and documents are immutable, so two live versions of one id are equal. */
-export function resolveMediaConflict<Media extends PhotoVersion | DocumentVersion>(
-  left: Media,
-  right: Media,
-): Media {
+export function resolveMediaConflict<Media extends Version>(left: Media, right: Media): Media {
   return left.deleted || right.deleted ? selectTombstone(left, right) : left;
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { MAX_DELETION_PROJECT_COUNT } from '../limits';
-import { datetimeSchema, idSchema } from './fields';
+import { createBoundedArraySchema, datetimeSchema, idSchema } from './fields';
 
 export const newDeletionRequestSchema = z.object({
   id: idSchema,
   requestedAt: datetimeSchema,
-  projectIds: z.array(idSchema).max(MAX_DELETION_PROJECT_COUNT),
+  projectIds: createBoundedArraySchema(idSchema, MAX_DELETION_PROJECT_COUNT),
 });
 export type NewDeletionRequest = z.infer<typeof newDeletionRequestSchema>;
 

@@ -49,6 +49,23 @@ export function createRequiredTextSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).refine(text => text.trim() !== '', 'Must not be blank');
 }
 
+/** Checks the length first: `z.array().max()` validates every item of an oversized array. */
+export function createBoundedArraySchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength: number,
+): z.ZodType<z.output<Item>[]> {
+  return z.preprocess((value, context) => {
+    if (Array.isArray(value) && value.length > maxLength) {
+      context.addIssue({
+        code: 'custom',
+        message: `Must have at most ${maxLength} items`,
+        continue: false,
+      });
+    }
+    return value;
+  }, z.array(itemSchema).max(maxLength));
+}
+
 export const notDeletedSchema = z.literal(false).default(false);
 
 export const tombstoneSchema = z.object({

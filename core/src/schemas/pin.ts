@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CATEGORY_IDS } from '../categories';
 import { MAX_BATCH_SIZE, MAX_MEMO_LENGTH } from '../limits';
 import {
+  createBoundedArraySchema,
   createTextSchema,
   dateSchema,
   datetimeSchema,
@@ -39,7 +40,9 @@ export const pinVersionSchema = z.discriminatedUnion('deleted', [
 export type PinVersion = z.infer<typeof pinVersionSchema>;
 
 /** Request and response body of `POST /sync/pins`. */
-export const pinBatchSchema = z.object({ pins: z.array(pinVersionSchema).max(MAX_BATCH_SIZE) });
+export const pinBatchSchema = z.object({
+  pins: createBoundedArraySchema(pinVersionSchema, MAX_BATCH_SIZE),
+});
 
 export const pinListSchema = z.object({
   pins: z.array(pinVersionSchema),

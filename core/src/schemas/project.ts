@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_BATCH_SIZE, MAX_NOTE_LENGTH, MAX_PROJECT_NAME_LENGTH } from '../limits';
 import {
+  createBoundedArraySchema,
   createOptionalSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -48,7 +49,7 @@ export type ProjectVersion = z.infer<typeof projectVersionSchema>;
 
 /** Request and response body of `POST /sync/projects`. */
 export const projectBatchSchema = z.object({
-  projects: z.array(projectVersionSchema).max(MAX_BATCH_SIZE),
+  projects: createBoundedArraySchema(projectVersionSchema, MAX_BATCH_SIZE),
 });
 
 const contentStateShape = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_BATCH_SIZE } from '../limits';
 import {
+  createBoundedArraySchema,
   createOptionalSchema,
   dateSchema,
   datetimeSchema,
@@ -22,7 +23,9 @@ export const trackPointSchema = z.object({
 });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-export const pointBatchSchema = z.object({ points: z.array(trackPointSchema).max(MAX_BATCH_SIZE) });
+export const pointBatchSchema = z.object({
+  points: createBoundedArraySchema(trackPointSchema, MAX_BATCH_SIZE),
+});
 export const pointBatchResultSchema = z.object({ insertedCount: z.int().nonnegative() });
 
 export const pointPageQuerySchema = z.object({

@@ -2,9 +2,21 @@ import { Mutex } from 'async-mutex';
 import { EventEmitter } from 'eventemitter3';
 import type { SqliteConnection, SqlRow, SqlValue } from '../device';
 
-/** What a transaction changed. Appending points marks only `pointQueue`, so lists do not reload. */
+/** What a transaction changed. */
 export type ChangeTopic =
-  'projects' | 'pins' | 'photos' | 'documents' | 'deletionRequests' | 'syncOps' | 'pointQueue';
+  | 'projects'
+  | 'track'
+  | 'pins'
+  | 'photos'
+  | 'documents'
+  | 'deletionRequests'
+  /** The sync state of a record. */
+  | 'syncOps'
+  /** The number of queued point ranges. Lists do not depend on it. */
+  | 'pointQueue'
+  /** A record other than a point was queued for upload. */
+  | 'recordQueue'
+  | 'fileDeletionQueue';
 
 export interface SqlExecutor {
   execute<Row = SqlRow>(statement: string, parameters?: readonly SqlValue[]): Promise<Row[]>;

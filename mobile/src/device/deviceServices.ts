@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { AuthorizationBrowser, TokenStorage } from './authorization';
 import type {
   DocumentPicker,
@@ -43,6 +43,7 @@ export interface DeviceServices {
   pdfRenderer: PdfRenderer;
   shareSheet: ShareSheet;
   crashReporter: CrashReporter;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -58,7 +58,10 @@ export interface ResizedImage {
 }
 
 export interface ImageResizer {
-  /** Encodes an upright JPEG without EXIF and never scales up. Rejects if decoding fails. */
+  /**
+   * Encodes an upright JPEG without EXIF, with transparent pixels white, and never scales up.
+   * Rejects if decoding fails.
+   */
   resizeImage(sourcePath: string, options: ResizeOptions): Promise<ResizedImage>;
 }
 

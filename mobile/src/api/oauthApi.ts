@@ -2,7 +2,7 @@ import { OAUTH_CLIENT_ID, oauthErrorSchema, tokenResponseSchema, type Locale } f
 import type { AuthorizationGrant, AuthorizationRequest } from '../device';
 import { HttpError } from './errors';
 import { createHttpClient, type HttpClientOptions } from './httpClient';
-import { createResponseError, parseBody, parseResponse, type RawResponse } from './responses';
+import { createResponseError, parseJson, parseResponse, type RawResponse } from './responses';
 
 const TOKEN_PATH = '/oauth/token';
 
@@ -35,7 +35,7 @@ export function createOAuthApi(options: HttpClientOptions, signal?: AbortSignal)
 
   async function requestTokens(fields: Record<string, string>): Promise<TokenPair> {
     const response = await postForm(TOKEN_PATH, fields);
-    const oauthError = response.status === 400 && parseBody(response, oauthErrorSchema);
+    const oauthError = response.status === 400 && parseJson(response.body, oauthErrorSchema);
     if (oauthError) {
       const { error: code, error_description: message = code } = oauthError;
       throw new HttpError({ status: response.status, code, message });

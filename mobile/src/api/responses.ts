@@ -14,9 +14,9 @@ export interface RawResponse {
   retryAfterMs?: number;
 }
 
-/** Returns undefined when the body is not JSON or fails `schema`. */
-export function parseBody<Body>(response: RawResponse, schema: z.ZodType<Body>): Body | undefined {
-  const [, json] = attempt((): unknown => JSON.parse(response.body));
+/** Returns undefined when `text` is not JSON or fails `schema`. */
+export function parseJson<Body>(text: string, schema: z.ZodType<Body>): Body | undefined {
+  const [, json] = attempt((): unknown => JSON.parse(text));
   return schema.safeParse(json).data;
 }
 
@@ -29,7 +29,7 @@ export function createResponseError(
   inferableCodes = PROXY_ERROR_CODES,
 ): HttpError | NetworkError {
   const { status, retryAfterMs } = response;
-  const errorBody = parseBody(response, errorResponseSchema);
+  const errorBody = parseJson(response.body, errorResponseSchema);
   if (errorBody?.statusCode === status)
     return new HttpError({ ...errorBody, status, retryAfterMs });
 
@@ -43,7 +43,7 @@ export function createResponseError(
 
 export function parseResponse<Body>(response: RawResponse, schema: z.ZodType<Body>): Body {
   if (response.status !== 200) throw createResponseError(response);
-  const body = parseBody(response, schema);
+  const body = parseJson(response.body, schema);
   if (body === undefined)
     throw new NetworkError('HTTP 200 body does not match the response schema');
   return body;

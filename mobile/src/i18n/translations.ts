@@ -5,7 +5,10 @@ import * as errors from './resources/errors';
 import * as map from './resources/map';
 import * as pins from './resources/pins';
 import * as projectDetail from './resources/projectDetail';
+import * as projects from './resources/projects';
+import * as recovery from './resources/recovery';
 import * as session from './resources/session';
+import * as signIn from './resources/signIn';
 
 const NAMESPACES = {
   common,
@@ -13,7 +16,10 @@ const NAMESPACES = {
   map,
   pins,
   projectDetail,
+  projects,
+  recovery,
   session,
+  signIn,
 };
 
 export type Translations = { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['ko'] };

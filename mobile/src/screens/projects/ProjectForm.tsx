@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_NOTE_LENGTH, MAX_PROJECT_NAME_LENGTH, projectFieldsSchema } from '@ovoo/core';
+import type { ReactElement } from 'react';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen, ScreenHeader, ScreenScrollView } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import type { ProjectListItem } from '../../database/projectRepository';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUserServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { TourDateFields } from './TourDateFields';
+
+export interface ProjectFormProps {
+  /** Without it, the form creates a project. */
+  project?: ProjectListItem;
+}
+
+export function ProjectForm({ project }: ProjectFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { projects } = useUserServices();
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const form = useForm({
+    resolver: zodResolver(projectFieldsSchema),
+    mode: 'onChange',
+    defaultValues: {
+      name: project?.name ?? '',
+      startDate: project?.startDate ?? today,
+      endDate: project?.endDate ?? today,
+      note: project?.note ?? '',
+    },
+  });
+  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const [saveProject, isSaving] = useAsyncAction(
+    form.handleSubmit(async fields => {
+      await (project ? projects.updateProject(project.id, fields) : projects.createProject(fields));
+      disableGuard();
+      navigation.goBack();
+    }),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(project ? 'projects.form.editTitle' : 'projects.add')} />}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveProject} />}>
+      <ScreenScrollView>
+        <Controller
+          control={form.control}
+          name="name"
+          render={({ field, fieldState }) => (
+            <TextField
+              ref={field.ref}
+              label={t('projects.form.name')}
+              placeholder={t('projects.form.namePlaceholder')}
+              value={field.value}
+              onChangeText={field.onChange}
+              maxLength={MAX_PROJECT_NAME_LENGTH}
+              error={fieldState.error && t('projects.form.nameRequired')}
+              autoFocus={!project}
+              enterKeyHint="done"
+            />
+          )}
+        />
+        <FormProvider {...form}>
+          <TourDateFields isLocked={project?.status === 'ended'} />
+        </FormProvider>
+        <Controller
+          control={form.control}
+          name="note"
+          render={({ field }) => (
+            <TextField
+              ref={field.ref}
+              label={t('projects.form.note')}
+              placeholder={t('projects.form.notePlaceholder')}
+              value={field.value ?? ''}
+              onChangeText={field.onChange}
+              maxLength={MAX_NOTE_LENGTH}
+              multiline
+            />
+          )}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

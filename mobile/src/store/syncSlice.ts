@@ -1,0 +1,12 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { INITIAL_SYNC_STATUS, type SyncStatus } from '../sync/syncStatus';
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState: INITIAL_SYNC_STATUS,
+  reducers: {
+    setSyncStatus: (_state, action: PayloadAction<SyncStatus>) => action.payload,
+  },
+});
+
+export const { setSyncStatus } = syncSlice.actions;

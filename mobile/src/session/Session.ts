@@ -150,9 +150,9 @@ export class Session {
     const { device, t } = this.options;
     await Promise.all([
       device.notifications.displayNotification(SIGN_OUT_NOTIFICATION_ID, {
-        title: t('session:notification.title'),
-        body: t('session:notification.body'),
-        channelName: t('session:notification.channelName'),
+        title: t('session.notification.title'),
+        body: t('session.notification.body'),
+        channelName: t('session.notification.channelName'),
       }),
       this.endSession({ isExpired: true }),
     ]);

@@ -1,0 +1,22 @@
+import type { Unsubscribe } from '../../mobile/src/device';
+
+export class ObservableFlag {
+  private readonly listeners = new Set<(value: boolean) => void>();
+
+  constructor(private value: boolean) {}
+
+  getValue(): boolean {
+    return this.value;
+  }
+
+  setValue(value: boolean): void {
+    if (value === this.value) return;
+    this.value = value;
+    [...this.listeners].forEach(listener => listener(value));
+  }
+
+  subscribe(listener: (value: boolean) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}

@@ -1,0 +1,19 @@
+import sharp from 'sharp';
+
+interface ImageOptions {
+  width?: number;
+  height?: number;
+  color?: sharp.Color;
+}
+
+function createImage({ width = 64, height = 48, color = '#c8a165' }: ImageOptions) {
+  return sharp({ create: { width, height, channels: 3, background: color } });
+}
+
+export function createJpeg(options: ImageOptions = {}) {
+  return createImage(options).jpeg().toBuffer();
+}
+
+export function createPng(options: ImageOptions = {}) {
+  return createImage(options).png().toBuffer();
+}

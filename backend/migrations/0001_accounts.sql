@@ -18,6 +18,7 @@ CREATE TABLE users (
 -- An id in this table is never assigned again.
 CREATE TABLE erased_users (id uuid PRIMARY KEY);
 
+-- The row of a revoked session is kept: without it, a refresh would start the session again.
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

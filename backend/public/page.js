@@ -1,0 +1,30 @@
+/* global document */
+// Progressive enhancement: every page also works without this script.
+
+for (const button of document.querySelectorAll('[data-password-input]')) {
+  const input = document.getElementById(button.dataset.passwordInput);
+  button.hidden = false;
+  button.addEventListener('click', () => {
+    input.type = input.type === 'password' ? 'text' : 'password';
+    button.setAttribute('aria-pressed', String(input.type === 'text'));
+  });
+}
+
+for (const button of document.querySelectorAll('[data-copy-input]')) {
+  const input = document.getElementById(button.dataset.copyInput);
+  button.hidden = false;
+  button.addEventListener('click', async () => {
+    input.select();
+    await navigator.clipboard.writeText(input.value);
+    button.textContent = button.dataset.copiedLabel;
+  });
+}
+
+// Rejects an oversized file before its upload starts.
+for (const input of document.querySelectorAll('[data-max-bytes]')) {
+  input.addEventListener('change', () => {
+    const isOversized = input.files[0]?.size > Number(input.dataset.maxBytes);
+    input.setCustomValidity(isOversized ? input.dataset.oversizedMessage : '');
+    input.reportValidity();
+  });
+}

@@ -1,0 +1,221 @@
+.card {
+  padding: clamp(16px, 5vw, 24px);
+  border-radius: 22px;
+  background: var(--surface);
+  box-shadow: var(--card-shadow);
+}
+
+/* A tone sets the two colors of a notice, badge, tile or tonal button. */
+.tone-neutral {
+  --tone: var(--text-secondary);
+  --tone-container: var(--divider);
+}
+.tone-success {
+  --tone: var(--primary);
+  --tone-container: var(--primary-container);
+}
+.tone-warning {
+  --tone: var(--warning);
+  --tone-container: var(--warning-container);
+}
+.tone-error {
+  --tone: var(--error);
+  --tone-container: var(--error-container);
+}
+
+.notice,
+.badge,
+.icon-tile {
+  background: var(--tone-container);
+  color: var(--tone);
+}
+.notice {
+  display: flex;
+  gap: 12px;
+  padding: 12px 16px;
+  border-radius: 16px;
+}
+.notice .icon {
+  margin-top: 1px;
+}
+.badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 999px;
+  font-size: 0.8125rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.icon-tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 56px;
+  height: 56px;
+  border-radius: 16px;
+}
+.icon-tile .icon {
+  width: 28px;
+  height: 28px;
+}
+.status-message {
+  display: grid;
+  gap: 12px;
+  justify-items: center;
+  padding-block: 24px;
+  text-align: center;
+}
+
+.button {
+  display: inline-flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: center;
+  min-height: 48px;
+  padding: 8px 20px;
+  border: 1px solid transparent;
+  border-radius: 24px;
+  background: var(--primary);
+  color: var(--on-primary);
+  font: inherit;
+  font-weight: 600;
+  line-height: 1.25;
+  text-align: center;
+  text-decoration: none;
+  cursor: pointer;
+  transition:
+    filter 120ms,
+    transform 120ms;
+}
+.button:hover {
+  filter: brightness(0.95);
+}
+.button:active {
+  transform: scale(0.98);
+}
+.button.tonal {
+  background: var(--tone-container);
+  color: var(--tone);
+}
+.button.outlined {
+  border-color: var(--input-border);
+  background: var(--surface);
+  color: var(--text-primary);
+}
+.button.destructive {
+  background: var(--error);
+  color: var(--surface);
+}
+.icon-button {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 48px;
+  height: 48px;
+  padding: 0;
+  border: 0;
+  border-radius: 12px;
+  background: none;
+  color: var(--text-secondary);
+  cursor: pointer;
+}
+.icon-button:hover,
+.icon-button[aria-pressed='true'] {
+  color: var(--primary);
+}
+
+.field {
+  display: grid;
+  gap: 6px;
+  align-content: start;
+}
+.field label {
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.field-error {
+  color: var(--error);
+  font-size: 0.8125rem;
+}
+
+/* iOS zooms the page when a field with text under 16 px receives focus. */
+.input {
+  width: 100%;
+  min-height: 48px;
+  padding: 8px 14px;
+  border: 1px solid var(--input-border);
+  border-radius: 12px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  font-size: 1rem;
+  text-overflow: ellipsis;
+}
+.input[aria-invalid='true'] {
+  border-color: var(--error);
+  box-shadow: 0 0 0 1px var(--error);
+}
+.input[type='file'] {
+  padding: 8px;
+  border-style: dashed;
+  background: var(--surface-variant);
+}
+.input::file-selector-button {
+  margin-right: 12px;
+  padding: 8px 16px;
+  border: 0;
+  border-radius: 999px;
+  background: var(--primary-container);
+  color: var(--primary);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
+.input-group {
+  position: relative;
+}
+.input-group .input {
+  padding-right: 48px;
+}
+.input-group .icon-button {
+  position: absolute;
+  top: 0;
+  right: 0;
+}
+.checkbox {
+  display: flex;
+  gap: 12px;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: var(--surface-variant);
+  cursor: pointer;
+}
+.checkbox input {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  accent-color: var(--error);
+}
+
+.language-switch {
+  display: inline-flex;
+  border-radius: 999px;
+  background: var(--surface-variant);
+  box-shadow: inset 0 0 0 1px var(--divider);
+}
+.language-switch a {
+  display: grid;
+  flex: auto;
+  place-items: center;
+  min-height: 48px;
+  padding-inline: 14px;
+  border: 4px solid transparent;
+  border-radius: 999px;
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+  text-decoration: none;
+}
+.language-switch a[aria-current='true'] {
+  background: var(--primary) padding-box;
+  color: var(--on-primary);
+}

@@ -1,0 +1,42 @@
+import type { ParsedUrlQueryInput } from 'node:querystring';
+import { formatKilometers, type Locale } from '@ovoo/core';
+import { createQueryUrl } from './page-locals.middleware';
+import { translateKey } from './translate';
+
+/** Handlebars passes this after a helper's positional arguments. */
+interface HelperOptions {
+  hash: ParsedUrlQueryInput;
+  data: { root: { locale: Locale; query: object } };
+}
+
+/** Returns a function that formats an ISO 8601 datetime as `2026-09-01 10:00` in `timeZone`. */
+export function createDatetimeFormatter(timeZone: string): (datetime: string) => string {
+  // The Swedish locale's short format is ISO 8601's.
+  const format = Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  return datetime => format.format(new Date(datetime));
+}
+
+function formatFileSize(bytes: number): string {
+  return bytes < 1024 ** 2
+    ? `${Math.ceil(bytes / 1024)} KB`
+    : `${(bytes / 1024 ** 2).toFixed(1)} MB`;
+}
+
+export function createViewHelpers(
+  timeZone: string,
+): Record<string, (...parameters: never[]) => unknown> {
+  const numberFormat = Intl.NumberFormat('en');
+  return {
+    // Positional arguments are the segments of the key: {{t "roles" account.role}}.
+    t: (...parameters: (string | HelperOptions)[]) => {
+      const { data, hash } = parameters.pop() as HelperOptions;
+      return translateKey(data.root.locale, (parameters as string[]).join('.'), hash);
+    },
+    queryUrl: ({ data, hash }: HelperOptions) => createQueryUrl(data.root.query, hash),
+    equals: (left: unknown, right: unknown) => left === right,
+    formatDatetime: createDatetimeFormatter(timeZone),
+    formatNumber: (value: number) => numberFormat.format(value),
+    formatKilometers,
+    formatFileSize,
+  };
+}

@@ -1,0 +1,85 @@
+import { Injectable } from '@nestjs/common';
+import { normalizeIp } from '@nestjs/throttler';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { PageError } from '../pages/page.error';
+
+const FAILURE_WINDOW_SECONDS = 15 * 60;
+const KNOWN_CLIENT_SECONDS = 30 * 24 * 60 * 60;
+
+export const MAX_FAILURES_PER_CLIENT = 10;
+export const MAX_FAILURES_PER_ACCOUNT = 20;
+export const MAX_FAILURES_PER_ADDRESS = 100;
+export const MAX_HOURLY_REGISTRATIONS_PER_ADDRESS = 100;
+
+type Counter = [limiter: RateLimiterMemory, key: string];
+
+function createFailureLimiter(points: number): RateLimiterMemory {
+  return new RateLimiterMemory({ points, duration: FAILURE_WINDOW_SECONDS });
+}
+
+function getClientKey(account: string, address: string): string {
+  return `${normalizeIp(address)} ${account}`;
+}
+
+async function decrementCounters(counters: Counter[]): Promise<void> {
+  await Promise.all(counters.map(([limiter, key]) => limiter.reward(key)));
+}
+
+/** A rejected attempt is not counted, so one locked account cannot exhaust its address's limit. */
+async function incrementCounters(counters: Counter[]): Promise<void> {
+  for (const [index, [limiter, key]] of counters.entries()) {
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
+    if (consumedPoints > limiter.points) {
+      await decrementCounters(counters.slice(0, index + 1));
+      throw new PageError(429, 'rateLimited', Math.max(1, Math.ceil(msBeforeNext / 60_000)));
+    }
+  }
+}
+
+/**
+ * Limits password attempts and registrations; token refresh and sync are never limited. A client is
+ * one account at one address. A client that has signed in before is subject only to its own limit,
+ * so failures by others, at its address or on its account, cannot lock it out.
+ */
+@Injectable()
+export class ThrottleService {
+  private readonly clientFailures = createFailureLimiter(MAX_FAILURES_PER_CLIENT);
+  private readonly accountFailures = createFailureLimiter(MAX_FAILURES_PER_ACCOUNT);
+  private readonly addressFailures = createFailureLimiter(MAX_FAILURES_PER_ADDRESS);
+  private readonly knownClients = new RateLimiterMemory({
+    points: 1,
+    duration: KNOWN_CLIENT_SECONDS,
+  });
+  private readonly registrations = new RateLimiterMemory({
+    points: MAX_HOURLY_REGISTRATIONS_PER_ADDRESS,
+    duration: 60 * 60,
+  });
+
+  /** Counts the attempt before `verify` runs, so that concurrent attempts cannot exceed a limit. */
+  async limitPasswordAttempt(
+    account: string,
+    address: string,
+    verify: () => Promise<boolean>,
+  ): Promise<boolean> {
+    const clientKey = getClientKey(account, address);
+    const counters: Counter[] = [[this.clientFailures, clientKey]];
+    if (!(await this.knownClients.get(clientKey))) {
+      counters.push([this.accountFailures, account], [this.addressFailures, normalizeIp(address)]);
+    }
+    await incrementCounters(counters);
+    if (!(await verify())) return false;
+    await decrementCounters(counters);
+    await this.trustClient(account, address);
+    return true;
+  }
+
+  async trustClient(account: string, address: string): Promise<void> {
+    const clientKey = getClientKey(account, address);
+    await this.clientFailures.delete(clientKey);
+    await this.knownClients.set(clientKey, 1, KNOWN_CLIENT_SECONDS);
+  }
+
+  limitRegistration(address: string): Promise<void> {
+    return incrementCounters([[this.registrations, normalizeIp(address)]]);
+  }
+}

@@ -1,0 +1,120 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { MapPadding, MapViewProps } from '../../device';
+import { useDeviceServices } from '../../hooks/useServices';
+import { createThemedStyles, RADII, SPACING, useTheme } from '../../theme';
+import { createGraticuleSource, getGraticuleStepDegrees } from './graticuleSource';
+import { MAP_IMAGES } from './mapImages';
+import { ScaleBar } from './ScaleBar';
+import type { MapCameraController } from './useMapCamera';
+import { ZoomControl } from './ZoomControl';
+
+/** Fits a row of buttons above the zoom control. */
+const MIN_WINDOW_HEIGHT = 180;
+/** The space that the base map's logo occupies below the scale bar. */
+const ATTRIBUTION_HEIGHT = 26;
+const WINDOW_INSETS = { top: SPACING.md, right: SPACING.md, bottom: SPACING.md, left: SPACING.md };
+
+export interface MapCanvasProps
+  extends
+    Pick<
+      MapViewProps,
+      'accessibilityLabel' | 'sources' | 'draggableMarker' | 'onPress' | 'onFeaturePress'
+    >,
+    Pick<ViewProps, 'onLayout'> {
+  cameraController: MapCameraController;
+  /** The offsets of the controls on an edge-to-edge map. Without it, the map is a rounded window. */
+  fullScreenInsets?: MapPadding;
+  topLeft?: ReactNode;
+  topRight?: ReactNode;
+  /** Next to the zoom control. */
+  bottomRight?: ReactNode;
+  /** At the bottom edge. It covers the controls of a window, which has no space for both. */
+  card?: ReactNode;
+}
+
+/** The map with its scale bar and zoom control. It fills the remaining space of its parent. */
+export function MapCanvas({
+  sources,
+  cameraController,
+  fullScreenInsets,
+  topLeft,
+  topRight,
+  bottomRight,
+  card,
+  onLayout,
+  ...mapViewProps
+}: MapCanvasProps): ReactElement {
+  const { MapView } = useDeviceServices();
+  const theme = useTheme();
+  const styles = useStyles();
+  const { camera } = cameraController;
+  const insets = fullScreenInsets ?? WINDOW_INSETS;
+
+  const stepDegrees = getGraticuleStepDegrees(camera.zoom);
+  const columnIndex = Math.round(camera.center.lng / stepDegrees);
+  const rowIndex = Math.round(camera.center.lat / stepDegrees);
+  const graticule = useMemo(
+    () => createGraticuleSource(stepDegrees, columnIndex, rowIndex, theme),
+    [stepDegrees, columnIndex, rowIndex, theme],
+  );
+  const allSources = useMemo(() => [graticule, ...sources], [graticule, sources]);
+
+  return (
+    <View onLayout={onLayout} style={[styles.canvas, !fullScreenInsets && styles.window]}>
+      <View style={StyleSheet.absoluteFill}>
+        <MapView
+          {...mapViewProps}
+          colorScheme={theme.colorScheme}
+          backgroundColor={theme.colors.mapBackground}
+          sources={allSources}
+          images={MAP_IMAGES}
+          attributionOffsetPx={insets}
+          cameraTarget={cameraController.target}
+          onCameraGesture={cameraController.handleGesture}
+          onCameraIdle={cameraController.handleIdle}
+        />
+      </View>
+      <View style={[styles.overlay, insets]}>
+        <View style={[styles.row, styles.topRow]}>
+          <View style={[styles.row, styles.flexible]}>{topLeft}</View>
+          {topRight}
+        </View>
+        <View style={[styles.row, styles.bottomRow]}>
+          <View style={styles.scaleBar}>
+            <ScaleBar camera={camera} />
+          </View>
+          <View style={[styles.row, styles.bottomRow, fullScreenInsets && styles.column]}>
+            {bottomRight}
+            <ZoomControl zoom={camera.zoom} onChange={cameraController.changeZoom} />
+          </View>
+        </View>
+        {!!card && <View style={fullScreenInsets ? styles.card : styles.coveringCard}>{card}</View>}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  canvas: { flexGrow: 1, backgroundColor: colors.mapBackground },
+  window: {
+    minHeight: MIN_WINDOW_HEIGHT,
+    borderRadius: RADII.map,
+    overflow: 'hidden',
+    boxShadow: shadows.card,
+  },
+  overlay: { position: 'absolute', gap: SPACING.sm, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  column: { flexDirection: 'column' },
+  flexible: { flex: 1 },
+  topRow: { flexGrow: 1, alignItems: 'flex-start' },
+  bottomRow: { alignItems: 'flex-end' },
+  scaleBar: {
+    flex: 1,
+    paddingLeft: SPACING.xs,
+    paddingBottom: ATTRIBUTION_HEIGHT,
+    pointerEvents: 'none',
+  },
+  card: { marginBottom: ATTRIBUTION_HEIGHT },
+  coveringCard: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+}));

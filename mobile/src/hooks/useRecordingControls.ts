@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../components/Dialog';
+import { useAsyncAction } from './useAsyncAction';
+import { useUserServices } from './useServices';
+
+export interface RecordingControls {
+  /** Also resumes. Asks before it pauses another project. */
+  startRecording: () => void;
+  pauseRecording: () => void;
+  /** Asks first, and offers Pause instead. */
+  stopRecording: () => void;
+  isStarting: boolean;
+}
+
+export function useRecordingControls(
+  projectId: string,
+  onLocationProblem?: () => void,
+): RecordingControls {
+  const { t } = useTranslation();
+  const { recorder, projects } = useUserServices();
+  const { showConfirmation, showDialog } = useDialogs();
+
+  const [startRecording, isStarting] = useAsyncAction(async () => {
+    let result = await recorder.start(projectId);
+    if (result.status === 'other_project_recording') {
+      const otherProject = await projects.findProject(result.projectId);
+      const shouldPause = await showConfirmation({
+        title: t('projectDetail.pauseOtherDialog.title'),
+        message: t('projectDetail.pauseOtherDialog.message', { name: otherProject?.name }),
+        confirmLabel: t('projectDetail.pauseOtherDialog.confirm'),
+      });
+      if (!shouldPause) return;
+      await recorder.pause(result.projectId);
+      result = await recorder.start(projectId);
+    }
+    if (result.status === 'location_problem') onLocationProblem?.();
+  });
+
+  const [pauseRecording] = useAsyncAction(() => recorder.pause(projectId));
+
+  const [stopRecording] = useAsyncAction(async () => {
+    const command = await showDialog({
+      title: t('projectDetail.stopDialog.title'),
+      message: t('projectDetail.stopDialog.message'),
+      actions: [
+        ...(recorder.getState().projectId === projectId
+          ? ([{ value: 'pause', label: t('projectDetail.controls.pause') }] as const)
+          : []),
+        { value: 'stop', label: t('projectDetail.controls.stop'), variant: 'danger' },
+      ],
+    });
+    if (command) await recorder[command](projectId);
+  });
+
+  return { startRecording, pauseRecording, stopRecording, isStarting };
+}

@@ -1,0 +1,33 @@
+export const ko = {
+  routeMap: '경로 지도',
+  zoomIn: '확대',
+  zoomOut: '축소',
+  fitRoute: '경로 전체 보기',
+  followPosition: '현재 위치 따라가기',
+  fullScreen: '전체 화면',
+  scale: '축척 {{distance}}',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  dayFilter: '날짜 선택',
+  allDays: '전체',
+  closePinCard: '핀 카드 닫기',
+  nextOverlappingPin: '같은 위치의 다음 핀 ({{pinNumber}}/{{pinCount}})',
+  loadingRoute: '경로 불러오는 중',
+};
+
+export const mn: typeof ko = {
+  routeMap: 'Маршрутын газрын зураг',
+  zoomIn: 'Томруулах',
+  zoomOut: 'Жижигрүүлэх',
+  fitRoute: 'Маршрутыг бүтнээр харах',
+  followPosition: 'Одоогийн байршлыг дагах',
+  fullScreen: 'Бүтэн дэлгэц',
+  scale: 'Масштаб {{distance}}',
+  meters: '{{value}} м',
+  kilometers: '{{value}} км',
+  dayFilter: 'Өдөр сонгох',
+  allDays: 'Бүгд',
+  closePinCard: 'Тэмдэглэгээний картыг хаах',
+  nextOverlappingPin: 'Энэ байршлын дараагийнх ({{pinNumber}}/{{pinCount}})',
+  loadingRoute: 'Маршрут ачаалж байна',
+};

@@ -1,0 +1,12 @@
+import {
+  pointBatchResultSchema,
+  pointBatchSchema,
+  pointPageQuerySchema,
+  pointPageSchema,
+} from '@ovoo/core';
+import { createZodDto } from 'nestjs-zod';
+
+export class PointBatchDto extends createZodDto(pointBatchSchema) {}
+export class PointBatchResultDto extends createZodDto(pointBatchResultSchema) {}
+export class PointPageQueryDto extends createZodDto(pointPageQuerySchema) {}
+export class PointPageDto extends createZodDto(pointPageSchema) {}

@@ -11,6 +11,7 @@ const LOCALE_FORMATS = {
     date: 'yyyy년 M월 d일',
     monthDay: 'M월 d일',
     day: 'M월 d일 (EEE)',
+    kilometerUnit: 'km',
     hourUnit: '시간',
     minuteUnit: '분',
   },
@@ -19,6 +20,7 @@ const LOCALE_FORMATS = {
     date: 'yyyy.MM.dd',
     monthDay: 'MM.dd',
     day: 'MM.dd, EEE',
+    kilometerUnit: 'км',
     hourUnit: '\u00a0ц',
     minuteUnit: '\u00a0мин',
   },
@@ -84,7 +86,7 @@ export function createFormatters(
       return hours === 0 ? minuteText : `${hours}${formats.hourUnit} ${minuteText}`;
     },
     formatCount: count => groupDigits(String(count)),
-    formatDistance: lengthM => `${groupDigits(formatKilometers(lengthM))} km`,
+    formatDistance: lengthM => `${groupDigits(formatKilometers(lengthM))} ${formats.kilometerUnit}`,
     formatFileSize: byteCount => {
       const sizeKib = Math.ceil(byteCount / BYTES_PER_KIB);
       return sizeKib < 1000 ? `${sizeKib} KB` : `${(sizeKib / BYTES_PER_KIB).toFixed(1)} MB`;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
 import { FullScreenMapScreen } from '../screens/map/FullScreenMapScreen';
+import { PhotoViewerScreen } from '../screens/pins/PhotoViewerScreen';
 import { PinEditorScreen } from '../screens/pins/PinEditorScreen';
 import { ProjectDetailScreen } from '../screens/projectDetail/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
@@ -34,6 +35,11 @@ export function RootNavigator(): ReactElement {
           options={{ animation: 'fade' }}
         />
         <Stack.Screen name="PinEditor" component={PinEditorScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ animation: 'fade' }}
+        />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
         <Stack.Screen name="TourSummary" component={TourSummaryScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

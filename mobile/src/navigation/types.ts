@@ -27,6 +27,7 @@ export type RootStackParamList = {
   FullScreenMap: ProjectDayParams;
   /** Without `pinId`, the editor creates a pin. */
   PinEditor: ProjectDayParams & { pinId?: string };
+  PhotoViewer: { pinId: string; photoIds: string[]; initialIndex: number };
   TourSummary: { projectId: string };
   Export: ProjectDayParams;
   DocumentViewer: { projectId: string; documentId: string };

@@ -15,7 +15,7 @@ export function LanguageControl(): ReactElement {
       label={t('common.language.label')}
       options={LOCALES.map(locale => ({ value: locale, label: t(`common.language.${locale}`) }))}
       selectedValue={getLocale(i18n)}
-      onSelect={locale => void services.changeLocale(locale).catch(showError)}
+      onSelect={locale => void services.setLocale(locale).catch(showError)}
     />
   );
 }

@@ -4,7 +4,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { RecordSyncState } from '../../database/recordSyncState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUserServices } from '../../hooks/useServices';
 import { parseErrorCode } from '../../store/errorCodes';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { useDialogs } from '../Dialog';
@@ -12,22 +14,21 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
 export interface SyncIndicatorProps {
-  syncState: 'pending' | 'synced' | 'error';
-  lastError: string | null;
-  onRetry: () => unknown;
+  record: RecordSyncState & { id: string };
 }
 
-function RetryButton({ lastError, onRetry }: SyncIndicatorProps): ReactElement {
+function RetryButton({ record }: SyncIndicatorProps): ReactElement {
   const { t } = useTranslation();
+  const { sync } = useUserServices();
   const { showConfirmation } = useDialogs();
   const [explainError] = useAsyncAction(async () => {
     const shouldRetry = await showConfirmation({
       title: t('common.syncState.error'),
-      message: `${t(`errors.${parseErrorCode(lastError)}`)}\n${t('common.syncState.storedLocally')}`,
+      message: `${t(`errors.${parseErrorCode(record.syncErrorCode)}`)}\n${t('common.syncState.storedLocally')}`,
       confirmLabel: t('common.retry'),
       cancelLabel: t('common.close'),
     });
-    if (shouldRetry) await onRetry();
+    if (shouldRetry) await sync.retryRecord(record.id);
   });
   return (
     <IconButton
@@ -40,10 +41,10 @@ function RetryButton({ lastError, onRetry }: SyncIndicatorProps): ReactElement {
 }
 
 /** In state `error` it is a button, so it must be a sibling of a row's touchable, not a child. */
-export function SyncIndicator(props: SyncIndicatorProps): ReactElement {
+export function SyncIndicator({ record }: SyncIndicatorProps): ReactElement {
   const { t } = useTranslation();
-  const { syncState } = props;
-  if (syncState === 'error') return <RetryButton {...props} />;
+  const { syncState } = record;
+  if (syncState === 'error') return <RetryButton record={record} />;
   return (
     <View style={styles.container}>
       <Icon

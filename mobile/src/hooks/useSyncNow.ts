@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../components/Toast';
+import { parseErrorCode } from '../store/errorCodes';
+import { useAsyncAction } from './useAsyncAction';
+import { useUserServices } from './useServices';
+
+/** Runs a sync cycle on request and shows the cause if the cycle does not complete. */
+export function useSyncNow(): [syncNow: () => void, isRunning: boolean] {
+  const { t } = useTranslation();
+  const { sync } = useUserServices();
+  return useAsyncAction(async () => {
+    await sync.syncNow();
+    const { problem } = sync.getStatus();
+    if (problem) showToast(t(`errors.${parseErrorCode(problem)}`), 'error');
+  });
+}

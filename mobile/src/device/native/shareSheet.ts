@@ -1,0 +1,9 @@
+import Share from 'react-native-share';
+import type { ShareSheet } from '../files';
+import { convertPathToUri } from './fileUri';
+
+export const shareSheet: ShareSheet = {
+  async shareFile(path, mimeType) {
+    await Share.open({ url: convertPathToUri(path), type: mimeType, failOnCancel: false });
+  },
+};

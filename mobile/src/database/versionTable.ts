@@ -41,13 +41,16 @@ export class VersionTable<Version extends { id: string; deleted: boolean }> {
       `SELECT ${this.selectList} FROM ${this.name} WHERE ${condition}`,
       parameters,
     );
-    return rows.map(
-      row =>
-        ({
-          ...pick(row, row.deleted ? this.tombstoneFields : this.liveFields),
-          deleted: row.deleted === 1,
-        }) as unknown as Version,
-    );
+    return rows.map(row => this.pickStoredFields(row));
+  }
+
+  /** Returns only the fields that the table stores, so that versions compare by content. */
+  pickStoredFields(record: Record<string, unknown>): Version {
+    const deleted = Boolean(record.deleted);
+    return {
+      ...pick(record, deleted ? this.tombstoneFields : this.liveFields),
+      deleted,
+    } as Version;
   }
 
   async findVersion(sql: SqlExecutor, id: string): Promise<Version | null> {

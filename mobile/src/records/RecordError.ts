@@ -5,6 +5,7 @@ export type RecordErrorCode =
   | 'file_empty'
   | 'file_too_large'
   | 'file_type_unsupported'
+  | 'file_missing'
   | 'file_not_downloaded'
   | 'pdf_password_protected'
   | 'pdf_unreadable';

@@ -13,6 +13,7 @@ import { projectTable } from '../database/projectRepository';
 import type { NewSyncOp } from '../database/syncOp';
 import { enqueueSyncOp } from '../database/syncOpRepository';
 import type { VersionTable } from '../database/versionTable';
+import { getOriginalPath } from './mediaPaths';
 import {
   storeDocumentVersion,
   storePhotoVersion,
@@ -32,6 +33,8 @@ export interface SyncedEntity<Version extends RecordVersion> {
   storeVersion: (transaction: Transaction, version: Version) => Promise<void>;
   resolveConflict: (left: Version, right: Version) => Version;
   getAncestorIds: (version: Version, sql: SqlExecutor) => AncestorIds | Promise<AncestorIds>;
+  /** Returns the files that are kept only until the server holds the record. */
+  listPathsKeptUntilUpload?: (id: string) => string[];
 }
 
 export const PROJECT_ENTITY: SyncedEntity<ProjectVersion> = {
@@ -54,6 +57,7 @@ export const PHOTO_ENTITY: SyncedEntity<StoredPhotoVersion> = {
   name: 'photo',
   table: photoTable,
   storeVersion: storePhotoVersion,
+  listPathsKeptUntilUpload: photoId => [getOriginalPath(photoId)],
   resolveConflict: resolveMediaConflict,
   getAncestorIds: async ({ pinId }, sql) => ({
     projectId: (await pinTable.findVersion(sql, pinId))?.projectId ?? null,

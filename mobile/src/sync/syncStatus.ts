@@ -1,3 +1,5 @@
+import type { StoredSyncStatus } from '../database/syncStatusRepository';
+
 export type SyncStage =
   | 'projects'
   | 'points'
@@ -30,14 +32,9 @@ export interface FileTransferProgress {
   totalBytes: number;
 }
 
-export interface SyncStatus {
+export interface SyncStatus extends StoredSyncStatus {
   isConnected: boolean;
   isSyncing: boolean;
-  /** Queued SyncOps, failed ones included. One covers up to 500 points. */
-  pendingCount: number;
-  failedCount: number;
-  /** Null until the user's first pull on this phone completes. */
-  lastSyncedAt: string | null;
   problem: SyncProblem | null;
   progress: SyncProgress | null;
   transfer: FileTransferProgress | null;

@@ -1,0 +1,203 @@
+import { isEqual } from 'es-toolkit';
+import { EventEmitter } from 'eventemitter3';
+import { HttpError } from '../api';
+import { markProjectOpened } from '../database/projectRepository';
+import {
+  expireRetryDelays,
+  type FailedRecord,
+  listFailedRecords,
+  resetSyncOpsForRetry,
+} from '../database/syncFailureRepository';
+import { readSyncStatus } from '../database/syncStatusRepository';
+import type { Unsubscribe } from '../device';
+import { CycleScheduler } from './CycleScheduler';
+import { DownloadBackoff } from './DownloadBackoff';
+import { getSyncProblem } from './failureClassification';
+import { EDIT_SYNC_DELAY_MS, getNextCycleDelayMs, POINT_SYNC_INTERVAL_MS } from './nextCycleDelay';
+import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from './retryPolicy';
+import { runSyncCycle } from './runSyncCycle';
+import type { SyncDependencies } from './syncCycle';
+import { INITIAL_SYNC_STATUS, type SyncProblem, type SyncStatus } from './syncStatus';
+
+interface SyncEvents {
+  statusChange: [status: SyncStatus];
+  /** A cycle that followed launch, foreground, reconnection or a tap has reached the server. */
+  serverReached: [];
+}
+
+/** Decides when sync cycles run, and publishes their status. Only `listFailedRecords` rejects. */
+export class SyncEngine {
+  readonly events = new EventEmitter<SyncEvents>();
+  private readonly abortController = new AbortController();
+  private readonly scheduler: CycleScheduler;
+  private readonly downloadBackoff: DownloadBackoff;
+  private subscriptions: Unsubscribe[] = [];
+  private status = INITIAL_SYNC_STATUS;
+  private openedProjectId: string | null = null;
+  private pendingTrigger: 'manual' | 'resume' | null = null;
+  private failedCycleCount = 0;
+  private lastCycleTimeMs = -Infinity;
+  private rateLimitEndTimeMs = -Infinity;
+
+  constructor(private readonly dependencies: SyncDependencies) {
+    this.scheduler = new CycleScheduler(dependencies.device, () => this.runCycle());
+    this.downloadBackoff = new DownloadBackoff(dependencies.device.clock);
+  }
+
+  getStatus(): SyncStatus {
+    return this.status;
+  }
+
+  /** Resolves when the stored status is loaded, without waiting for the first cycle. */
+  async start(): Promise<void> {
+    const { appState, network } = this.dependencies.device;
+    this.subscriptions = [
+      network.subscribe(isConnected => {
+        this.updateStatus({ isConnected });
+        if (isConnected) void this.resumeSync();
+      }),
+      appState.subscribe(isForeground => {
+        if (isForeground) void this.resumeSync();
+      }),
+    ];
+    this.updateStatus({ isConnected: network.isConnected() });
+    await this.refreshStoredStatus();
+    void this.resumeSync();
+  }
+
+  /** Retries every record, even if the device reports no connection. Resolves when sync is idle. */
+  syncNow(): Promise<void> {
+    this.downloadBackoff.expireDelays(Infinity);
+    return this.retryRecord(null);
+  }
+
+  /** Retries a record and its children; every record if `recordId` is null. */
+  async retryRecord(recordId: string | null): Promise<void> {
+    await this.dependencies.database
+      .runTransaction(transaction => resetSyncOpsForRetry(transaction, recordId))
+      .catch(this.reportError);
+    this.pendingTrigger = 'manual';
+    await this.scheduler.requestCycle();
+  }
+
+  /** Downloads the project's route, documents and photos, now and in later cycles. */
+  async openProject(projectId: string): Promise<void> {
+    this.openedProjectId = projectId;
+    this.downloadBackoff.expireDelays(MAX_RETRY_DELAY_MS);
+    await markProjectOpened(this.dependencies.database, projectId).catch(this.reportError);
+    await this.scheduler.requestCycle();
+  }
+
+  listFailedRecords(): Promise<FailedRecord[]> {
+    return listFailedRecords(this.dependencies.database);
+  }
+
+  handleLocalEdit(): void {
+    this.scheduleCycle(EDIT_SYNC_DELAY_MS);
+  }
+
+  /** Starts the cycle directly: the system can suspend timers while it still delivers fixes. */
+  handleLocationFix(): void {
+    const dueTimeMs = Math.max(
+      this.lastCycleTimeMs + POINT_SYNC_INTERVAL_MS,
+      this.rateLimitEndTimeMs,
+    );
+    if (this.status.isConnected && this.getTimeMs() >= dueTimeMs)
+      void this.scheduler.requestCycle();
+  }
+
+  refreshStoredStatus(): Promise<void> {
+    return readSyncStatus(this.dependencies.database).then(this.updateStatus, this.reportError);
+  }
+
+  /** Aborts the running cycle and waits for it to end. */
+  async dispose(): Promise<void> {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.events.removeAllListeners();
+    this.abortController.abort();
+    await this.scheduler.stop();
+  }
+
+  private async resumeSync(): Promise<void> {
+    this.downloadBackoff.expireDelays(MAX_RETRY_DELAY_MS);
+    await expireRetryDelays(this.dependencies.database, MAX_RETRY_DELAY_MS).catch(this.reportError);
+    this.pendingTrigger ??= 'resume';
+    await this.scheduler.requestCycle();
+  }
+
+  private async runCycle(): Promise<void> {
+    const trigger = this.pendingTrigger;
+    if (trigger !== 'manual' && !this.dependencies.device.network.isConnected()) return;
+    this.pendingTrigger = null;
+    this.lastCycleTimeMs = this.getTimeMs();
+    this.updateStatus({ isSyncing: true });
+    const problem = await this.runStagesAndReschedule().catch(this.handleCycleFailure);
+    this.lastCycleTimeMs = this.getTimeMs();
+    await this.refreshStoredStatus();
+    this.updateStatus({ isSyncing: false, progress: null, problem });
+    if (trigger && problem !== 'network_error') this.events.emit('serverReached');
+  }
+
+  private async runStagesAndReschedule(): Promise<SyncProblem | null> {
+    const { dependencies, downloadBackoff, scheduler } = this;
+    const outcome = await runSyncCycle({
+      ...dependencies,
+      downloadBackoff,
+      signal: this.abortController.signal,
+      openedProjectId: this.openedProjectId,
+      updateStatus: this.updateStatus,
+      requestNextCycle: () => void scheduler.requestCycle(),
+      isNextCycleRequested: () => scheduler.isCycleRequested(),
+    });
+    if (outcome.hasSkippedWork) {
+      this.scheduleRetry();
+    } else {
+      this.failedCycleCount = 0;
+      this.scheduleCycle(
+        await getNextCycleDelayMs(
+          dependencies.database,
+          downloadBackoff,
+          dependencies.device.clock.getTimeMs(),
+        ),
+      );
+    }
+    return outcome.hasServerError ? 'server_error' : null;
+  }
+
+  private readonly handleCycleFailure = (error: unknown): SyncProblem => {
+    this.reportError(error);
+    if (error instanceof HttpError && error.retryAfterMs) {
+      this.rateLimitEndTimeMs = this.getTimeMs() + Math.min(error.retryAfterMs, MAX_RETRY_DELAY_MS);
+    }
+    this.scheduleRetry();
+    return getSyncProblem(error);
+  };
+
+  private scheduleRetry(): void {
+    this.failedCycleCount += 1;
+    this.scheduleCycle(getRetryDelayMs(this.failedCycleCount));
+  }
+
+  private scheduleCycle(delayMs: number): void {
+    this.scheduler.scheduleCycle(Math.max(delayMs, this.rateLimitEndTimeMs - this.getTimeMs()));
+  }
+
+  private getTimeMs(): number {
+    return this.dependencies.device.clock.getMonotonicTimeMs();
+  }
+
+  private readonly updateStatus = (changes: Partial<SyncStatus>): void => {
+    const status = { ...this.status, ...changes };
+    if (isEqual(status, this.status)) return;
+    // On an intermittent signal every cycle ends in a timeout, so progress restarts the backoff.
+    if (status.pendingCount < this.status.pendingCount) this.failedCycleCount = 0;
+    this.status = status;
+    this.events.emit('statusChange', status);
+  };
+
+  private readonly reportError = (error: unknown): void => {
+    if (!this.abortController.signal.aborted && getSyncProblem(error) === 'unexpected_error') {
+      this.dependencies.device.crashReporter.reportError(error);
+    }
+  };
+}

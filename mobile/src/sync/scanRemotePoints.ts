@@ -1,0 +1,101 @@
+import { type ListedProject, MAX_BATCH_SIZE, type PointPage } from '@ovoo/core';
+import { chunk } from 'es-toolkit';
+import { enqueuePoints, listPointSyncOps } from '../database/pointQueueRepository';
+import { findProject, setPointCursor } from '../database/projectRepository';
+import { listTrackPoints } from '../database/trackPointRepository';
+import { appendTrackPoints } from '../track/trackStorage';
+import { sendRequest, type SyncCycle } from './syncCycle';
+
+/** Bounds how long one transaction delays the recorder's writes. */
+const INSERT_CHUNK_SIZE = 1_000;
+
+export interface ScanResult {
+  downloadedCount: number;
+  /** Local points that the server lacks, now queued for upload. */
+  enqueuedCount: number;
+}
+
+/**
+ * Compares the local points in the page's id range with `unmatchedIds`, the page's ids. Removes the
+ * matches from that set, queues the others, and resolves to the number queued.
+ */
+async function enqueueUnlistedPoints(
+  cycle: SyncCycle,
+  projectId: string,
+  cursor: string | null,
+  page: PointPage,
+  unmatchedIds: Set<string>,
+): Promise<number> {
+  let afterId = cursor ?? undefined;
+  let enqueuedCount = 0;
+  do {
+    afterId = await cycle.database.runTransaction(async transaction => {
+      const query = { afterId, lastId: page.nextCursor ?? undefined, limit: MAX_BATCH_SIZE };
+      const localIds = (await listTrackPoints(transaction, projectId, query)).map(
+        point => point.id,
+      );
+      const unlistedIds = localIds.filter(id => !unmatchedIds.delete(id));
+      const [firstUnlistedId] = unlistedIds;
+      if (firstUnlistedId !== undefined) {
+        const queuedRanges = (await listPointSyncOps(transaction, projectId))
+          .map(syncOp => syncOp.payload)
+          .filter(range => range.lastId >= firstUnlistedId);
+        const missingIds = unlistedIds.filter(
+          id => !queuedRanges.some(range => range.firstId <= id && id <= range.lastId),
+        );
+        await enqueuePoints(transaction, projectId, missingIds, cycle.device.clock.getTimeMs());
+        enqueuedCount += missingIds.length;
+      }
+      return localIds[MAX_BATCH_SIZE - 1];
+    });
+  } while (afterId !== undefined);
+  return enqueuedCount;
+}
+
+/**
+ * Pages through the server's points after `startCursor`, stores those that the phone lacks and
+ * queues those that the server lacks. The cursor is stored after each page, so a scan resumes.
+ */
+export async function scanRemotePoints(
+  cycle: SyncCycle,
+  project: ListedProject,
+  startCursor: string | null,
+  localPointCount: number,
+): Promise<ScanResult> {
+  const { id: projectId, pointCount: totalCount } = project;
+  const result: ScanResult = { downloadedCount: 0, enqueuedCount: 0 };
+  let cursor = startCursor;
+  do {
+    const completedCount = Math.min(totalCount, localPointCount + result.downloadedCount);
+    cycle.updateStatus({
+      progress: { stage: 'routeDownload', projectId, completedCount, totalCount },
+    });
+
+    const page = await sendRequest(cycle, (api, signal) =>
+      api.listPoints(projectId, cursor, signal),
+    );
+    const unmatchedIds = new Set(page.points.map(point => point.id));
+    result.enqueuedCount += await enqueueUnlistedPoints(
+      cycle,
+      projectId,
+      cursor,
+      page,
+      unmatchedIds,
+    );
+    for (const points of chunk(
+      page.points.filter(point => unmatchedIds.has(point.id)),
+      INSERT_CHUNK_SIZE,
+    )) {
+      const isProjectDeleted = await cycle.database.runTransaction(async transaction => {
+        if (!(await findProject(transaction, projectId))) return true;
+        await appendTrackPoints(transaction, projectId, points);
+        return false;
+      });
+      if (isProjectDeleted) return result;
+      result.downloadedCount += points.length;
+    }
+    await setPointCursor(cycle.database, projectId, page.points.at(-1)?.id ?? cursor);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return result;
+}

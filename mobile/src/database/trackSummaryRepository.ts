@@ -1,6 +1,6 @@
 import type { SqlValue } from '../device';
 import type { SqlExecutor, Transaction } from './Database';
-import { STATISTICS_COLUMNS, type TrackStatistics } from './trackDayRepository';
+import { RANGE_COLUMNS, STATISTICS_COLUMNS, type TrackStatistics } from './trackDayRepository';
 import type { PointIdRange, TrackDayKey } from './trackPointRepository';
 
 export interface SummaryRange extends PointIdRange {
@@ -28,7 +28,6 @@ export interface RouteSelection {
   localDate: string | null;
 }
 
-const RANGE_COLUMNS = 'first_point_id AS firstPointId, last_point_id AS lastPointId';
 const LINE_COLUMNS = `detail_lines AS detailLines, detail_vertex_count AS detailVertexCount,
   overview_lines AS overviewLines, overview_vertex_count AS overviewVertexCount`;
 const SELECTION_CONDITION = 'project_id = ? AND local_date BETWEEN ? AND ?';

@@ -14,6 +14,7 @@ export interface RouteTotals extends RouteLength {
   /** Excludes stops and gaps. */
   movingTimeMs: number;
   bounds: MapBounds;
+  firstPosition: Position;
   lastPosition: Position;
 }
 
@@ -33,6 +34,7 @@ export const EMPTY_ROUTE_SUMMARY: RouteSummary = { days: [], total: null };
 /** `days` is not empty. */
 function calculateTotals(days: readonly TrackDay[]): RouteTotals {
   const total = (days as readonly TrackStatistics[]).reduce(mergeStatistics);
+  const firstDay = days.reduce((first, day) => (day.localDate < first.localDate ? day : first));
   const lastDay = days.reduce((last, day) => (day.lastPointId > last.lastPointId ? day : last));
   return {
     pointCount: total.pointCount,
@@ -43,6 +45,7 @@ function calculateTotals(days: readonly TrackDay[]): RouteTotals {
     durationMs: sumBy(days, day => day.endTimeMs - day.startTimeMs),
     movingTimeMs: total.movingTimeMs,
     bounds: [total.west, total.south, total.east, total.north],
+    firstPosition: { lat: firstDay.firstLat, lng: firstDay.firstLng },
     lastPosition: { lat: lastDay.lastLat, lng: lastDay.lastLng },
   };
 }

@@ -12,6 +12,7 @@ const TOTAL_COLUMNS = `
   south REAL NOT NULL,
   east REAL NOT NULL,
   north REAL NOT NULL,
+  first_point_id TEXT NOT NULL,
   last_point_id TEXT NOT NULL`;
 
 export const CREATE_TRACK_TABLES: Migration = [
@@ -31,7 +32,6 @@ export const CREATE_TRACK_TABLES: Migration = [
   `CREATE TABLE track_summaries (
     project_id TEXT NOT NULL REFERENCES projects (id),
     local_date TEXT NOT NULL,
-    first_point_id TEXT NOT NULL,
     ${TOTAL_COLUMNS},
     detail_vertex_count INTEGER NOT NULL,
     overview_vertex_count INTEGER NOT NULL,

@@ -1,0 +1,65 @@
+import { createRecordingNotification } from './notificationContent';
+import type { RecorderDependencies } from './recorderDependencies';
+import type { StorageLevel } from './recorderState';
+import type { RecorderStateStore } from './RecorderStateStore';
+import type { RecordingSession } from './RecordingSession';
+import type { RecordingWriter } from './RecordingWriter';
+import { ReminderScheduler } from './ReminderScheduler';
+import { runIndependentSteps } from './runIndependentSteps';
+import { ServiceController } from './ServiceController';
+
+/** Leaves room for about a day of photo originals; a day of points takes 5 MB. */
+const LOW_STORAGE_BYTES = 200 * 1024 * 1024;
+
+/** Derives the warnings, the persistent notification and the reminders from a session. */
+export class StatusPublisher {
+  private readonly service: ServiceController;
+  private readonly reminders: ReminderScheduler;
+
+  constructor(
+    private readonly dependencies: RecorderDependencies,
+    private readonly stateStore: RecorderStateStore,
+    private readonly writer: RecordingWriter,
+  ) {
+    this.service = new ServiceController(dependencies);
+    this.reminders = new ReminderScheduler(dependencies);
+  }
+
+  /** Never rejects. */
+  publishStatus(session: RecordingSession | null): Promise<void> {
+    return runIndependentSteps(this.dependencies.crashReporter, [
+      () => this.updateWarnings(session),
+      () => this.updateService(session),
+      () => this.reminders.updateReminders(session?.project ?? null),
+    ]);
+  }
+
+  /** Leaves no notification that would show this user's project to the next user. Never rejects. */
+  dispose(): Promise<void> {
+    return runIndependentSteps(this.dependencies.crashReporter, [
+      () => this.service.stopService(),
+      () => this.reminders.cancelReminders(),
+    ]);
+  }
+
+  private async updateWarnings(session: RecordingSession | null): Promise<void> {
+    const stall = session?.stallDetector.getStall(this.writer.isFailing()) ?? null;
+    this.stateStore.updateState({ stall });
+    this.stateStore.updateState({ storageLevel: await this.getStorageLevel() });
+  }
+
+  private async getStorageLevel(): Promise<StorageLevel> {
+    if (this.writer.isFailing()) return 'full';
+    const freeBytes = await this.dependencies.fileSystem.getFreeSpaceBytes();
+    return freeBytes < LOW_STORAGE_BYTES ? 'low' : 'sufficient';
+  }
+
+  private updateService(session: RecordingSession | null): Promise<void> {
+    if (!session) return this.service.stopService();
+    const state = this.stateStore.getState();
+    return this.service.showNotification(
+      createRecordingNotification(this.dependencies, session.project.name, state),
+      state.locationProblem === null,
+    );
+  }
+}

@@ -13,6 +13,7 @@ import * as recovery from './resources/recovery';
 import * as session from './resources/session';
 import * as settings from './resources/settings';
 import * as signIn from './resources/signIn';
+import * as summary from './resources/summary';
 
 const NAMESPACES = {
   common,
@@ -28,6 +29,7 @@ const NAMESPACES = {
   session,
   settings,
   signIn,
+  summary,
 };
 
 export type Translations = { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['ko'] };

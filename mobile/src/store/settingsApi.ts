@@ -1,8 +1,6 @@
 import type { DeletionRequestItem } from '../database/deletionRequestRepository';
+import type { FailedRecord } from '../database/syncFailureRepository';
 import { baseApi, createQueryFn } from './baseApi';
-import type { UserServices } from './services';
-
-export type FailedRecord = Awaited<ReturnType<UserServices['sync']['listFailedRecords']>>[number];
 
 export const { useListFailedRecordsQuery, useListDeletionRequestsQuery } = baseApi.injectEndpoints({
   endpoints: build => ({

@@ -24,6 +24,11 @@ function unprojectLatitude(ordinate: number): number {
   return Math.atan(Math.sinh(ordinate * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
+/** A map repeats the world, so it can report a longitude outside -180 to 180. */
+export function wrapLongitude(lng: number): number {
+  return lng - 360 * Math.round(lng / 360);
+}
+
 export function getDegreesPerPixel(zoom: number): number {
   return 360 / (TILE_SIZE_PX * 2 ** zoom);
 }

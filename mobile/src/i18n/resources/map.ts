@@ -1,7 +1,5 @@
 export const ko = {
   routeMap: '경로 지도',
-  zoomIn: '확대',
-  zoomOut: '축소',
   fitRoute: '경로 전체 보기',
   followPosition: '현재 위치 따라가기',
   fullScreen: '전체 화면',
@@ -9,16 +7,20 @@ export const ko = {
   meters: '{{value}} m',
   kilometers: '{{value}} km',
   dayFilter: '날짜 선택',
-  allDays: '전체',
   closePinCard: '핀 카드 닫기',
   nextOverlappingPin: '같은 위치의 다음 핀 ({{pinNumber}}/{{pinCount}})',
-  loadingRoute: '경로 불러오는 중',
+  fix: {
+    waiting: 'GPS 찾는 중',
+    status: '±{{accuracyM}} m · {{age}}',
+    label: 'GPS 정확도 {{accuracyM}} m, {{age}} 수신',
+    ageNow: '방금',
+    ageSeconds: '{{count}}초 전',
+    ageMinutes: '{{count}}분 전',
+  },
 };
 
 export const mn: typeof ko = {
   routeMap: 'Маршрутын газрын зураг',
-  zoomIn: 'Томруулах',
-  zoomOut: 'Жижигрүүлэх',
   fitRoute: 'Маршрутыг бүтнээр харах',
   followPosition: 'Одоогийн байршлыг дагах',
   fullScreen: 'Бүтэн дэлгэц',
@@ -26,8 +28,14 @@ export const mn: typeof ko = {
   meters: '{{value}} м',
   kilometers: '{{value}} км',
   dayFilter: 'Өдөр сонгох',
-  allDays: 'Бүгд',
   closePinCard: 'Тэмдэглэгээний картыг хаах',
   nextOverlappingPin: 'Энэ байршлын дараагийнх ({{pinNumber}}/{{pinCount}})',
-  loadingRoute: 'Маршрут ачаалж байна',
+  fix: {
+    waiting: 'GPS хайж байна',
+    status: '±{{accuracyM}} м · {{age}}',
+    label: 'GPS нарийвчлал {{accuracyM}} м, {{age}} хүлээн авсан',
+    ageNow: 'дөнгөж сая',
+    ageSeconds: '{{count}} сек өмнө',
+    ageMinutes: '{{count}} мин өмнө',
+  },
 };

@@ -13,10 +13,6 @@ export const ko = {
       '“{{name}}”의 경로, 핀, 사진, 확정서가 이 기기와 서버에서 모두 삭제됩니다. 되돌릴 수 없습니다.',
     done: '프로젝트를 삭제했습니다',
   },
-  notFound: {
-    title: '삭제된 프로젝트입니다',
-    message: '목록으로 돌아가 다른 프로젝트를 선택하세요.',
-  },
   figures: {
     length: '거리',
     duration: '시간',
@@ -24,6 +20,7 @@ export const ko = {
     gapLength: '기록되지 않은 구간 {{length}} 포함',
   },
   controls: { start: '기록 시작', pause: '일시정지', resume: '이어서 기록', stop: '기록 종료' },
+  viewSummary: '요약 보기',
   stopDialog: {
     title: '기록을 종료할까요?',
     message: '종료한 프로젝트는 다시 기록할 수 없습니다. 투어가 계속된다면 일시정지를 선택하세요.',
@@ -36,16 +33,7 @@ export const ko = {
   },
   emptyRoute: {
     notStarted: '기록을 시작하면 경로가 여기에 그려집니다. 인터넷이 없어도 됩니다.',
-    waitingForFix: '위치를 찾으면 경로가 여기에 그려집니다.',
     noPoints: '기록된 경로가 없습니다.',
-  },
-  fix: {
-    waiting: 'GPS 찾는 중',
-    status: '±{{accuracyM}} m · {{age}}',
-    label: 'GPS 정확도 {{accuracyM}} m, {{age}} 수신',
-    ageNow: '방금',
-    ageSeconds: '{{seconds}}초 전',
-    ageMinutes: '{{minutes}}분 전',
   },
   locationProblem: {
     title: '위치 꺼짐 — 경로를 기록할 수 없습니다',
@@ -98,10 +86,6 @@ export const mn: typeof ko = {
       '«{{name}}» төслийн маршрут, тэмдэглэгээ, зураг, баталгаажуулах хуудас энэ утас болон серверээс устна. Буцаах боломжгүй.',
     done: 'Төслийг устгалаа',
   },
-  notFound: {
-    title: 'Энэ төсөл устгагдсан байна',
-    message: 'Жагсаалт руу буцаж өөр төсөл сонгоно уу.',
-  },
   figures: {
     length: 'Зай',
     duration: 'Хугацаа',
@@ -109,6 +93,7 @@ export const mn: typeof ko = {
     gapLength: 'Бичигдээгүй {{length}} орсон',
   },
   controls: { start: 'Бичиж эхлэх', pause: 'Түр зогсоох', resume: 'Үргэлжлүүлэх', stop: 'Дуусгах' },
+  viewSummary: 'Хураангуй харах',
   stopDialog: {
     title: 'Бичлэгийг дуусгах уу?',
     message:
@@ -121,16 +106,7 @@ export const mn: typeof ko = {
   },
   emptyRoute: {
     notStarted: 'Бичиж эхлэхэд маршрут энд зурагдана. Интернэт шаардахгүй.',
-    waitingForFix: 'Байршил олдмогц маршрут энд зурагдана.',
     noPoints: 'Бичигдсэн маршрут алга.',
-  },
-  fix: {
-    waiting: 'GPS хайж байна',
-    status: '±{{accuracyM}} м · {{age}}',
-    label: 'GPS нарийвчлал {{accuracyM}} м, {{age}} хүлээн авсан',
-    ageNow: 'дөнгөж сая',
-    ageSeconds: '{{seconds}} сек өмнө',
-    ageMinutes: '{{minutes}} мин өмнө',
   },
   locationProblem: {
     title: 'Байршил унтраалттай — маршрут бичих боломжгүй',

@@ -1,0 +1,143 @@
+import type { Position } from '@ovoo/core';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Move from 'lucide-react-native/icons/move';
+import Pointer from 'lucide-react-native/icons/pointer';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { FieldError } from '../../components/FormField';
+import { IconButton } from '../../components/IconButton';
+import {
+  DEFAULT_CAMERA,
+  MapCanvas,
+  MapLabel,
+  MARKER_IMAGES,
+  MARKER_SIZE,
+  useMapCamera,
+  wrapLongitude,
+} from '../../components/MapCanvas';
+import { Column } from '../../components/Stack';
+import { showToast } from '../../components/Toast';
+import type { PinDraft } from '../../database/pinDraftRepository';
+import { useDeviceServices, useUserServices } from '../../hooks/useServices';
+import { getLocalDate } from '../../records/localDate';
+import { useRouteSources } from '../map/useProjectSources';
+
+const EDITOR_ZOOM = 15;
+
+interface PositionFieldProps extends Pick<PinDraft, 'projectId' | 'position' | 'categoryId'> {
+  mapCenter: Position | null;
+  isSubmitted: boolean;
+  onChange: (changes: Partial<PinDraft>) => void;
+}
+
+export const PositionField = memo(function PositionField({
+  projectId,
+  position,
+  categoryId,
+  mapCenter,
+  isSubmitted,
+  onChange,
+}: PositionFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useDeviceServices();
+  const { recorder } = useUserServices();
+  const sources = useRouteSources(projectId, null);
+  const cameraController = useMapCamera(
+    mapCenter ? { center: mapCenter, zoom: EDITOR_ZOOM } : DEFAULT_CAMERA,
+  );
+  const { camera, moveCamera } = cameraController;
+  const hasFix = useSyncExternalStore(
+    recorder.latestFix.subscribe,
+    () => recorder.getPinPosition(projectId) !== null,
+  );
+
+  const movePin = useCallback(
+    ({ lat, lng }: Position) => {
+      const center = { lat, lng: wrapLongitude(lng) };
+      onChange({ position: center });
+      moveCamera({ center });
+    },
+    [onChange, moveCamera],
+  );
+
+  // A fix sets only a position that is still missing; it never moves a pin.
+  useEffect(() => {
+    const center = hasFix && !position && recorder.getPinPosition(projectId);
+    if (!center) return;
+    onChange({ position: center, localDate: getLocalDate(clock, clock.getTimeMs()) });
+    moveCamera({ center, zoom: EDITOR_ZOOM });
+  }, [hasFix, position, recorder, projectId, clock, onChange, moveCamera]);
+
+  // The route tail renders this component on each fix, which must not reset a marker in mid-drag.
+  const marker = useMemo(() => {
+    if (!position) return undefined;
+    const element = (
+      <Image source={MARKER_IMAGES[categoryId ?? 'other']} fadeDuration={0} style={styles.marker} />
+    );
+    return { position, element, onDragEnd: movePin };
+  }, [position, categoryId, movePin]);
+
+  function renderPositionButton(): ReactElement | null {
+    if (hasFix) {
+      return (
+        <IconButton
+          icon={LocateFixed}
+          variant="floating"
+          label={t('pins.position.useCurrent')}
+          onPress={() => {
+            const fixPosition = recorder.getPinPosition(projectId);
+            if (fixPosition) movePin(fixPosition);
+            else showToast(t('pins.position.noCurrentFix'), 'error');
+          }}
+        />
+      );
+    }
+    // A screen reader cannot tap a position on the map.
+    return position ? null : (
+      <IconButton
+        icon={Crosshair}
+        variant="floating"
+        label={t('pins.position.useMapCenter')}
+        onPress={() => movePin(camera.center)}
+      />
+    );
+  }
+
+  return (
+    <Column gap="sm" style={styles.field}>
+      <MapCanvas
+        accessibilityLabel={t('pins.position.map')}
+        sources={sources}
+        cameraController={cameraController}
+        draggableMarker={marker}
+        onPress={movePin}
+        topLeft={
+          position ? (
+            <MapLabel icon={Move} text={t('pins.position.adjustHint')} />
+          ) : (
+            <MapLabel icon={Pointer} tone="warning" text={t('pins.position.setHint')} />
+          )
+        }
+        bottomRight={renderPositionButton()}
+      />
+      {isSubmitted && !position && <FieldError message={t('pins.position.required')} />}
+    </Column>
+  );
+});
+
+/** Makes the marker wider than the minimum touch size. */
+const MARKER_SCALE = 1.3;
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, minHeight: 216 },
+  marker: { width: MARKER_SIZE.width * MARKER_SCALE, height: MARKER_SIZE.height * MARKER_SCALE },
+});

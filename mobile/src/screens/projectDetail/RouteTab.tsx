@@ -1,0 +1,68 @@
+import Info from 'lucide-react-native/icons/info';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { MapLabel } from '../../components/MapCanvas';
+import { Column } from '../../components/Stack';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { SPACING } from '../../theme';
+import { ProjectMap } from '../map/ProjectMap';
+import type { ProjectTabProps } from './projectTabProps';
+import { RecordingNotices } from './RecordingNotices';
+import { RouteActions } from './RouteActions';
+import { RouteFigures } from './RouteFigures';
+import { RouteLoadNotice } from './RouteLoadNotice';
+
+const FIT_PADDING = { top: 88, right: 72, bottom: 64, left: 32 };
+
+/** The map takes the height that the notices leave. The actions never scroll out of reach. */
+export function RouteTab(props: ProjectTabProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const paddingBottom = useBottomInset();
+  const { project, projectDay } = props;
+  const { projectId, localDate } = projectDay;
+  return (
+    <Column isFlexible style={{ paddingBottom }}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <RecordingNotices project={project} />
+        <RouteLoadNotice {...props} />
+        <ProjectMap
+          projectDay={projectDay}
+          fitPadding={FIT_PADDING}
+          emptyLabel={
+            <MapLabel
+              icon={Info}
+              text={t(
+                `projectDetail.emptyRoute.${project.status === 'draft' ? 'notStarted' : 'noPoints'}`,
+              )}
+            />
+          }
+          topRight={
+            <IconButton
+              icon={Maximize}
+              variant="floating"
+              label={t('map.fullScreen')}
+              onPress={() => navigation.navigate('FullScreenMap', { projectId, localDate })}
+            />
+          }
+        />
+        <RouteFigures projectDay={projectDay} />
+      </ScrollView>
+      <RouteActions {...props} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+});

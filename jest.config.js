@@ -7,6 +7,8 @@ function createNodeProject(displayName, testMatch, overrides = {}) {
     testMatch: testMatch.map(pattern => `<rootDir>/${pattern}`),
     testEnvironmentOptions: { customExportConditions: ['@ovoo/source', 'node'] },
     modulePathIgnorePatterns: ['<rootDir>/(core|backend)/dist/', '<rootDir>/.data/'],
+    // Jest cannot `require` the browser builds of these packages, which are ES modules only.
+    moduleNameMapper: { '^(csv-parse|csv-stringify)/browser/esm/sync$': '$1/sync' },
     transform: {
       '\\.tsx?$': [
         '@swc/jest',

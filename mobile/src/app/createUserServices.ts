@@ -4,6 +4,8 @@ import { createApiClient, type Credentials } from '../api';
 import { USER_MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/openDatabase';
 import type { DeviceServices } from '../device';
+import { ExportService } from '../export/ExportService';
+import { getLocale } from '../i18n/createI18n';
 import { DocumentService } from '../media/DocumentService';
 import { MediaStore } from '../media/MediaStore';
 import { PhotoService } from '../media/PhotoService';
@@ -49,6 +51,7 @@ export async function createUserServices({
     deletionRequests: new DeletionRequestService(database, clock),
     recorder: new Recorder({ ...device, database, t }),
     routeStore: new RouteStore({ ...device, database }),
+    exports: new ExportService({ ...device, database, t, getLocale: () => getLocale(i18n) }),
     sync: new SyncEngine({ device, database, api, mediaStore, getUser }),
   };
 }

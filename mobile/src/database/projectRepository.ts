@@ -22,6 +22,8 @@ export const projectTable = new VersionTable<ProjectVersion>(
 
 export interface ProjectListItem extends Omit<Project, 'deleted'>, RecordSyncState {
   pinCount: number;
+  /** The server's point count at the last pull. The local route is incomplete while it has fewer. */
+  remotePointCount: number;
 }
 
 export interface ProjectQuery extends PageRequest {
@@ -34,6 +36,7 @@ export interface ProjectPullState {
   projectId: string;
   isOpened: 0 | 1;
   contentRevision: string | null;
+  remotePointCount: number;
   pointCursor: string | null;
 }
 
@@ -60,7 +63,7 @@ export function listProjectItems(
     'status = ?': query.status,
   });
   return sql.execute(
-    `SELECT ${projectTable.selectList},
+    `SELECT ${projectTable.selectList}, remote_point_count AS remotePointCount,
        (SELECT count(*) FROM pins WHERE project_id = projects.id AND deleted = 0) AS pinCount,
        ${buildSyncStateColumns('sync_ops.project_id = projects.id')}
      FROM projects WHERE deleted = 0 AND ${condition}
@@ -82,7 +85,7 @@ export function listProjectNames(
 export function listProjectPullStates(sql: SqlExecutor): Promise<ProjectPullState[]> {
   return sql.execute(
     `SELECT id AS projectId, is_opened AS isOpened, content_revision AS contentRevision,
-       point_cursor AS pointCursor
+       remote_point_count AS remotePointCount, point_cursor AS pointCursor
      FROM projects WHERE deleted = 0 ORDER BY created_at DESC`,
   );
 }
@@ -100,6 +103,17 @@ export async function setContentRevision(
 ): Promise<void> {
   await sql.execute('UPDATE projects SET content_revision = ? WHERE id = ?', [
     contentRevision,
+    projectId,
+  ]);
+}
+
+export async function setRemotePointCount(
+  sql: SqlExecutor,
+  projectId: string,
+  pointCount: number,
+): Promise<void> {
+  await sql.execute('UPDATE projects SET remote_point_count = ? WHERE id = ?', [
+    pointCount,
     projectId,
   ]);
 }

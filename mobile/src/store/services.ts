@@ -2,6 +2,7 @@ import type { Locale } from '@ovoo/core';
 import type { i18n as I18n } from 'i18next';
 import type { Database } from '../database/Database';
 import type { DeviceServices } from '../device';
+import type { ExportService } from '../export/ExportService';
 import type { DocumentService } from '../media/DocumentService';
 import type { PhotoService } from '../media/PhotoService';
 import type { Recorder } from '../recording/Recorder';
@@ -35,5 +36,6 @@ export interface UserServices {
   deletionRequests: DeletionRequestService;
   recorder: Recorder;
   routeStore: RouteStore;
+  exports: ExportService;
   sync: SyncEngine;
 }

@@ -1,4 +1,5 @@
 import type { DocumentVersion, ListedProject, PinList } from '@ovoo/core';
+import { keyBy } from 'es-toolkit';
 import type { Transaction } from '../database/Database';
 import { documentTable, listDocumentVersions } from '../database/documentRepository';
 import { listPhotoVersions, photoTable } from '../database/photoRepository';
@@ -8,7 +9,9 @@ import {
   listProjectPullStates,
   projectTable,
   setContentRevision,
+  setRemotePointCount,
 } from '../database/projectRepository';
+import { listTrackTotals } from '../database/trackPointRepository';
 import {
   DOCUMENT_ENTITY,
   PHOTO_ENTITY,
@@ -22,18 +25,37 @@ import { handleReadFailure, sendRequest, type SyncCycle } from './syncCycle';
 /** The server's projects that are not deleted, by id. */
 export type RemoteProjects = ReadonlyMap<string, ListedProject>;
 
+async function storeRemotePointCounts(
+  transaction: Transaction,
+  remoteProjects: RemoteProjects,
+): Promise<void> {
+  const localTotals = keyBy(await listTrackTotals(transaction), totals => totals.projectId);
+  for (const { projectId, remotePointCount: storedCount } of await listProjectPullStates(
+    transaction,
+  )) {
+    const pointCount = remoteProjects.get(projectId)?.pointCount ?? 0;
+    if (pointCount === storedCount) continue;
+    await setRemotePointCount(transaction, projectId, pointCount);
+    // The phone's own uploads change nothing on screen, so they must not reload the lists.
+    if (Math.max(pointCount, storedCount) > (localTotals[projectId]?.pointCount ?? 0))
+      transaction.markChanged('projects');
+  }
+}
+
 export async function pullProjects(cycle: SyncCycle): Promise<RemoteProjects> {
   const listedProjects = await sendRequest(cycle, (api, signal) => api.listProjects(signal));
-  await cycle.database.runTransaction(async transaction =>
-    reconcileVersions(transaction, PROJECT_ENTITY, {
+  const remoteProjects = new Map(
+    listedProjects.filter(project => !project.deleted).map(project => [project.id, project]),
+  );
+  await cycle.database.runTransaction(async transaction => {
+    await reconcileVersions(transaction, PROJECT_ENTITY, {
       localVersions: await projectTable.listVersions(transaction, 'TRUE'),
       remoteVersions: listedProjects,
       nowMs: cycle.device.clock.getTimeMs(),
-    }),
-  );
-  return new Map(
-    listedProjects.filter(project => !project.deleted).map(project => [project.id, project]),
-  );
+    });
+    await storeRemotePointCounts(transaction, remoteProjects);
+  });
+  return remoteProjects;
 }
 
 async function mergeContents(

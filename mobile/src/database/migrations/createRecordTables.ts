@@ -18,6 +18,7 @@ export const CREATE_RECORD_TABLES: Migration = [
     is_uploaded INTEGER NOT NULL DEFAULT 0,
     is_opened INTEGER NOT NULL DEFAULT 0,
     content_revision TEXT,
+    remote_point_count INTEGER NOT NULL DEFAULT 0,
     point_cursor TEXT
   )`,
   'CREATE INDEX projects_by_creation ON projects (deleted, created_at, id)',

@@ -1,7 +1,7 @@
 import type { Position } from '@ovoo/core';
 import type { FeatureCollection } from 'geojson';
 import type { ReactElement } from 'react';
-import type { ImageSourcePropType } from 'react-native';
+import type { ImageProps, ImageSourcePropType } from 'react-native';
 
 /** A layer in the subset of the style specification that Mapbox and MapLibre share. */
 export interface MapLayer {
@@ -51,8 +51,8 @@ export interface MapFeaturePress {
 
 export interface DraggableMarker {
   position: Position;
-  /** Anchored at its bottom center. */
-  element: ReactElement;
+  /** An `Image` with an explicit size, anchored at its bottom center. */
+  element: ReactElement<ImageProps>;
   onDragEnd: (position: Position) => void;
 }
 

@@ -6,23 +6,17 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { SyncIndicator } from '../../components/SyncIndicator';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useUserServices } from '../../hooks/useServices';
 import type { PinListItem } from '../../records/PinService';
 import { useListPinsInfiniteQuery, type PinFilter } from '../../store/pinApi';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { PinSummary, type PinSummaryProps } from './PinSummary';
 
 const PinRow = memo(function PinRow({ pin, variant }: PinSummaryProps): ReactElement {
-  const { sync } = useUserServices();
   return (
     <Card isFlush style={styles.row}>
       <PinSummary pin={pin} variant={variant} />
       <View style={styles.syncIndicator}>
-        <SyncIndicator
-          syncState={pin.syncState}
-          lastError={pin.syncErrorCode}
-          onRetry={() => sync.retryRecord(pin.id)}
-        />
+        <SyncIndicator record={pin} />
       </View>
     </Card>
   );

@@ -24,7 +24,7 @@ interface ProjectHeaderProps {
 
 export function ProjectHeader({ project, localDate }: ProjectHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { projects, sync } = useUserServices();
+  const { projects } = useUserServices();
   const { showConfirmation, showOptionSheet } = useDialogs();
   const navigation = useRootNavigation();
   const { id: projectId, name } = project;
@@ -78,11 +78,7 @@ export function ProjectHeader({ project, localDate }: ProjectHeaderProps): React
       subtitle={
         <Row gap="xs">
           <StatusBadge status={project.status} />
-          <SyncIndicator
-            syncState={project.syncState}
-            lastError={project.syncErrorCode}
-            onRetry={() => sync.retryRecord(projectId)}
-          />
+          <SyncIndicator record={project} />
         </Row>
       }
       actions={

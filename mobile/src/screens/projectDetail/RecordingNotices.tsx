@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import Satellite from 'lucide-react-native/icons/satellite';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -12,8 +11,8 @@ import { useDeviceServices, useUserServices } from '../../hooks/useServices';
 import type { GapNotice, Stall } from '../../recording/recorderState';
 import { getLocalDate } from '../../records/localDate';
 import { useAppSelector } from '../../store/hooks';
+import { useIsRecordingOnDevice } from '../map/useLatestFix';
 import { LocationBanner } from './LocationBanner';
-import type { ProjectTabProps } from './projectTabProps';
 
 function StallBanner({ cause, lastFixTimeMs }: Stall): ReactElement {
   const { t } = useTranslation();
@@ -54,18 +53,18 @@ function GapBanner({ startTimeMs, endTimeMs }: GapNotice): ReactElement {
       icon={RouteOff}
       title={t('projectDetail.gap.title')}
       message={t('projectDetail.gap.message', { startTime, endTime })}
-      onDismiss={() => void recorder.dismissGapNotice()}
+      onDismiss={() => recorder.dismissGapNotice()}
     />
   );
 }
 
-export function RecordingNotices({ project }: Pick<ProjectTabProps, 'project'>): ReactElement {
+export function RecordingNotices({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
-  const { projectId, stall, gapNotice, storageLevel } = useAppSelector(state => state.recording);
-  const isRecording = projectId === project.id;
+  const { stall, gapNotice, storageLevel } = useAppSelector(state => state.recording);
+  const isRecording = useIsRecordingOnDevice(projectId);
   return (
     <>
-      <LocationBanner projectId={project.id} />
+      <LocationBanner projectId={projectId} />
       {isRecording && stall && <StallBanner {...stall} />}
       {isRecording && storageLevel !== 'sufficient' && stall?.cause !== 'storage_full' && (
         <Banner
@@ -79,15 +78,7 @@ export function RecordingNotices({ project }: Pick<ProjectTabProps, 'project'>):
           message={t('projectDetail.storage.advice')}
         />
       )}
-      {gapNotice?.projectId === project.id && <GapBanner {...gapNotice} />}
-      {project.status === 'recording' && !isRecording && (
-        <Banner
-          tone="primary"
-          icon={Smartphone}
-          title={t('projectDetail.otherDevice.title')}
-          message={t('projectDetail.otherDevice.message')}
-        />
-      )}
+      {gapNotice?.projectId === projectId && <GapBanner {...gapNotice} />}
     </>
   );
 }

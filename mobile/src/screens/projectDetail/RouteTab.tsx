@@ -1,13 +1,16 @@
 import Info from 'lucide-react-native/icons/info';
 import Maximize from 'lucide-react-native/icons/maximize-2';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { MapLabel } from '../../components/MapCanvas';
 import { Column } from '../../components/Stack';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useIsRecordingOnOtherDeviceQuery } from '../../store/recordingApi';
 import { SPACING } from '../../theme';
 import { ProjectMap } from '../map/ProjectMap';
 import type { ProjectTabProps } from './projectTabProps';
@@ -25,10 +28,19 @@ export function RouteTab(props: ProjectTabProps): ReactElement {
   const paddingBottom = useBottomInset();
   const { project, projectDay } = props;
   const { projectId, localDate } = projectDay;
+  const { data: isRecordingOnOtherDevice } = useIsRecordingOnOtherDeviceQuery(projectId);
   return (
     <Column isFlexible style={{ paddingBottom }}>
       <ScrollView contentContainerStyle={styles.content}>
-        <RecordingNotices project={project} />
+        <RecordingNotices projectId={projectId} />
+        {isRecordingOnOtherDevice && (
+          <Banner
+            tone="primary"
+            icon={Smartphone}
+            title={t('projectDetail.otherDevice.title')}
+            message={t('projectDetail.otherDevice.message')}
+          />
+        )}
         <RouteLoadNotice {...props} />
         <ProjectMap
           projectDay={projectDay}

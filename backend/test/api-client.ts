@@ -25,10 +25,14 @@ export class ApiClient {
   ) {}
 
   async sendRequest<Body>(path: string, options: RequestInit = {}): Promise<ApiResponse<Body>> {
+    const { accessToken } = this.account;
     const response = await fetch(this.url + path, {
       redirect: 'manual',
       ...options,
-      headers: { Authorization: `Bearer ${this.account.accessToken}`, ...options.headers },
+      headers: {
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        ...options.headers,
+      },
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson = bytes.length > 0 && response.headers.get('Content-Type')?.includes('json');

@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import type { CategoryId, PhotoVersion, Pin, PinVersion } from '@ovoo/core';
+import {
+  photoVersionSchema,
+  type CategoryId,
+  type PhotoVersion,
+  type Pin,
+  type PinVersion,
+} from '@ovoo/core';
 import { pick } from 'es-toolkit';
 import type { SqlExecutor, Transaction } from '../database/sql-executor';
 
@@ -42,15 +48,14 @@ export class PinsRepository {
   }
 
   async listPhotos(sql: SqlExecutor, projectId: string): Promise<PhotoVersion[]> {
-    const rows = await sql.queryRows<PhotoVersion>(
+    const rows = await sql.queryRows(
       `SELECT id, pin_id AS "pinId", id AS "remoteId", width, height, bytes,
          taken_at AS "takenAt", updated_at AS "updatedAt", deleted
        FROM media WHERE project_id = $1 AND kind = 'photo' ORDER BY id`,
       [projectId],
     );
-    return rows.map(row =>
-      row.deleted ? pick(row, ['id', 'pinId', 'deleted', 'updatedAt']) : row,
-    );
+    // Parsing a row drops the content of a soft-deleted photo.
+    return rows.map(row => photoVersionSchema.parse(row));
   }
 
   /** Returns the written rows, which exclude those stored under another project. */

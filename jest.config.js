@@ -1,4 +1,4 @@
-const path = require('node:path');
+// The React Native projects run separately: their libraries cannot load with --experimental-vm-modules.
 
 /** A project that runs in plain Node, without React Native. */
 function createNodeProject(displayName, testMatch, overrides = {}) {
@@ -43,7 +43,5 @@ module.exports = {
     createNodeProject('dev', ['dev/**/*.test.ts']),
     createNodeProject('contract', ['test/contract/**/*.test.ts']),
     createNodeProject('simulation', ['test/simulation/**/*.test.ts']),
-    path.join(__dirname, 'mobile/jest.screens.config.js'),
-    path.join(__dirname, 'mobile/jest.native.config.js'),
   ],
 };

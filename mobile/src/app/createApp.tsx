@@ -4,7 +4,7 @@ import { createI18n, selectInitialLocale } from '../i18n/createI18n';
 import { type AppPhase, AppRoot } from '../navigation/AppRoot';
 import { SnapshotStore } from '../track/SnapshotStore';
 import { createAppServices, type LaunchedApp } from './createAppServices';
-import { createFilteredCrashReporter } from './createFilteredCrashReporter';
+import { filterCrashReports } from './filterCrashReports';
 
 export interface Application {
   App: ComponentType;
@@ -14,7 +14,8 @@ export interface Application {
 }
 
 /** Starts the services at once. They run whether or not `App` is mounted. */
-export function createApp(device: DeviceServices): Application {
+export function createApp(deviceServices: DeviceServices): Application {
+  const device = filterCrashReports(deviceServices);
   const i18n = createI18n(selectInitialLocale(null, device.locale.getLanguageCode()));
   const phaseStore = new SnapshotStore<AppPhase>(device.appState, { status: 'launching' });
   let launch = launchServices();
@@ -24,7 +25,7 @@ export function createApp(device: DeviceServices): Application {
   }
 
   function handleFailure(error: unknown): null {
-    createFilteredCrashReporter(device.crashReporter).reportError(error);
+    device.crashReporter.reportError(error);
     const retry = (): void => {
       phaseStore.setSnapshot({ status: 'launching' });
       launch = dispose().then(launchServices, handleFailure);
@@ -34,7 +35,7 @@ export function createApp(device: DeviceServices): Application {
   }
 
   function launchServices(): Promise<LaunchedApp | null> {
-    return createAppServices(device, i18n).then(services => {
+    return createAppServices(deviceServices, i18n).then(services => {
       const publishUserScope = (): void =>
         phaseStore.setSnapshot({
           status: 'ready',

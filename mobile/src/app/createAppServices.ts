@@ -6,7 +6,7 @@ import type { DeviceServices } from '../device';
 import { createI18n, getLocale, selectInitialLocale } from '../i18n/createI18n';
 import { Session } from '../session/Session';
 import type { AppServices } from '../store/services';
-import { createFilteredCrashReporter } from './createFilteredCrashReporter';
+import { filterCrashReports } from './filterCrashReports';
 import { UserScopeManager } from './UserScopeManager';
 
 const LOCALE_SETTING_KEY = 'locale';
@@ -21,10 +21,7 @@ export async function createAppServices(
   deviceServices: DeviceServices,
   i18n: I18n = createI18n(DEFAULT_LOCALE),
 ): Promise<LaunchedApp> {
-  const device = {
-    ...deviceServices,
-    crashReporter: createFilteredCrashReporter(deviceServices.crashReporter),
-  };
+  const device = filterCrashReports(deviceServices);
   const database = await openDatabase(device.sqlite, 'device.sqlite', DEVICE_MIGRATIONS);
   const settings = new DeviceSettings(database);
   const session = new Session({ device, settings, t: i18n.t, getLocale: () => getLocale(i18n) });

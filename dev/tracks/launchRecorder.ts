@@ -17,17 +17,21 @@ export interface RecorderProcess {
   projectId: string;
 }
 
-/** Starts the app's database and recorder, without sign-in or sync, and creates a draft project. */
+/** Starts the app's database and recorder, without sign-in or sync, with one project. */
 export async function launchRecorder(device: FakeDevice): Promise<RecorderProcess> {
   const services = createFakeDeviceServices(device);
   const database = await openDatabase(services.sqlite, 'recorder.sqlite', USER_MIGRATIONS);
   const i18n = createI18n('ko');
-  const project = await new ProjectService(database, services.clock).createProject({
-    name: 'Gobi',
-    startDate: '2026-09-01',
-    endDate: '2026-09-09',
-    note: null,
-  });
+  const projects = new ProjectService(database, services.clock);
+  const [storedProject] = await projects.listProjectNames();
+  const project =
+    storedProject ??
+    (await projects.createProject({
+      name: 'Gobi',
+      startDate: '2026-09-01',
+      endDate: '2026-09-09',
+      note: null,
+    }));
   const recorder = new Recorder({ ...services, database, t: i18n.t });
   return { services, database, i18n, recorder, projectId: project.id };
 }

@@ -1,0 +1,96 @@
+import type { LocationFix } from '../../../mobile/src/device';
+import { ObservableState } from './ObservableState';
+import type { SettingsState } from './settings';
+import type { SimulatedClock } from './SimulatedClock';
+
+const STATIONARY_FIX_INTERVAL_MS = 1_000;
+const STATIONARY_READING = { accuracyM: 5, altitudeM: null, speedMps: 0 };
+/** Bounds the fixes that the app has received but not yet committed. */
+export const MAX_FIXES_PER_TICK = 50;
+
+export interface PlaybackState {
+  fixes: readonly LocationFix[];
+  playedCount: number;
+  isPlaying: boolean;
+}
+
+/**
+ * Moves the phone along a track. Fixes keep their intervals and are stamped with the device clock,
+ * which advances with them. A phone that is not moving reports its position once a second.
+ */
+export class TrackPlayer {
+  readonly playback = new ObservableState<PlaybackState>({
+    fixes: [],
+    playedCount: 0,
+    isPlaying: false,
+  });
+  /** Device time minus track time. */
+  private trackOffsetMs = 0;
+  private lastFixMonotonicMs = -Infinity;
+
+  constructor(
+    private readonly settings: SettingsState,
+    private readonly clock: SimulatedClock,
+    private readonly onFix: (fix: LocationFix) => void,
+  ) {}
+
+  loadTrack(fixes: readonly LocationFix[]): void {
+    this.playback.updateState({ fixes, playedCount: 0, isPlaying: false });
+  }
+
+  /** Also moves the phone and its clock to the first fix, so the track keeps its own dates. */
+  loadRecordedTrack(fixes: readonly LocationFix[]): void {
+    const [firstFix] = fixes;
+    if (!firstFix) throw new Error('The track contains no fixes');
+    this.loadTrack(fixes);
+    this.settings.updateState({ position: { lat: firstFix.lat, lng: firstFix.lng } });
+    this.clock.setTime(firstFix.timeMs);
+  }
+
+  startPlayback(): void {
+    const { fixes, playedCount } = this.playback.getState();
+    const nextFix = fixes[playedCount];
+    if (!nextFix) return;
+    // The delay keeps the step from the last stationary fix below the app's speed limit.
+    const intervalMs = nextFix.timeMs - (fixes[playedCount - 1] ?? nextFix).timeMs;
+    const delayMs = Math.max(intervalMs, STATIONARY_FIX_INTERVAL_MS);
+    this.trackOffsetMs = this.clock.getTimeMs() + delayMs - nextFix.timeMs;
+    this.playback.updateState({ isPlaying: true });
+  }
+
+  pausePlayback(): void {
+    this.playback.updateState({ isPlaying: false });
+  }
+
+  /** `elapsedMs` is the real time to which the playback speed applies. */
+  processTick(elapsedMs: number): void {
+    const { position, playbackSpeed } = this.settings.getState();
+    const timeMs = this.clock.getTimeMs();
+    const fixAgeMs = this.clock.getMonotonicTimeMs() - this.lastFixMonotonicMs;
+    if (this.playback.getState().isPlaying) {
+      this.playUntil(timeMs + Math.round(elapsedMs * (playbackSpeed - 1)));
+    } else if (fixAgeMs >= STATIONARY_FIX_INTERVAL_MS) {
+      this.emitFix({ ...position, ...STATIONARY_READING, timeMs });
+    }
+  }
+
+  private playUntil(targetTimeMs: number): void {
+    const { fixes, playedCount: startIndex } = this.playback.getState();
+    let playedCount = startIndex;
+    for (const fix of fixes.slice(startIndex, startIndex + MAX_FIXES_PER_TICK)) {
+      const timeMs = fix.timeMs + this.trackOffsetMs;
+      this.clock.advanceTo(Math.min(timeMs, targetTimeMs));
+      if (timeMs > targetTimeMs) break;
+      this.settings.updateState({ position: { lat: fix.lat, lng: fix.lng } });
+      this.emitFix({ ...fix, timeMs });
+      playedCount += 1;
+    }
+    if (playedCount === startIndex) return;
+    this.playback.updateState({ playedCount, isPlaying: playedCount < fixes.length });
+  }
+
+  private emitFix(fix: LocationFix): void {
+    this.lastFixMonotonicMs = this.clock.getMonotonicTimeMs();
+    this.onFix(fix);
+  }
+}

@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions, VIEWPORT } from './support/chromium';
+
+export default defineConfig({
+  tsconfig: './tsconfig.json',
+  globalSetup: './support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    launchOptions: getLaunchOptions(),
+    screenshot: 'only-on-failure',
+    viewport: VIEWPORT,
+  },
+});

@@ -1,0 +1,78 @@
+import { createSignedInPhone } from '../../test/createTestPhone';
+import {
+  createPhoneWithProject,
+  HOUR_MS,
+  listLocalPoints,
+  MINUTE_MS,
+  storePoints,
+} from '../../test/syncScenarios';
+
+const POINT_PAGE_ROUTE = /^GET .*\/points$/;
+
+it('downloads a route only when it is opened, and resumes from the stored cursor after a kill', async () => {
+  const { phone, projectId } = await createPhoneWithProject();
+  const points = await storePoints(phone, projectId, 5_100);
+  await phone.user.sync.syncNow();
+  const secondPhone = await createSignedInPhone(phone);
+  const { network } = secondPhone.device;
+  expect(network.listRequests(POINT_PAGE_ROUTE)).toEqual([]);
+
+  network.injectFault(({ sendRequest }) => sendRequest(), { route: POINT_PAGE_ROUTE, count: 1 });
+  network.injectFault('lost_request', { route: POINT_PAGE_ROUTE, count: 1 });
+  await secondPhone.user.sync.openProject(projectId);
+  await secondPhone.restart();
+
+  const cursors = network
+    .listRequests(POINT_PAGE_ROUTE)
+    .map(request => new URL(request.url).searchParams.get('cursor'));
+  expect(cursors).toEqual([null, points[4_999].id, points[4_999].id]);
+  expect(await listLocalPoints(secondPhone, projectId)).toEqual(points);
+});
+
+it.each([
+  ['5 minutes', 5 * MINUTE_MS, 2],
+  ['3 days', 72 * HOUR_MS, 4],
+])(
+  'finds points that arrive %s behind the cursor',
+  async (_description, ageMs, expectedScanCount) => {
+    const { phone, device, projectId } = await createPhoneWithProject();
+    const laterPoints = await storePoints(phone, projectId, 10);
+    await phone.user.sync.syncNow();
+    const secondPhone = await createSignedInPhone(phone);
+    await secondPhone.user.sync.openProject(projectId);
+    const earlierPoints = await storePoints(phone, projectId, 10, device.clock.getTimeMs() - ageMs);
+    await phone.user.sync.syncNow();
+    secondPhone.device.network.requests.length = 0;
+
+    await secondPhone.user.sync.syncNow();
+
+    expect(await listLocalPoints(secondPhone, projectId)).toEqual([
+      ...earlierPoints,
+      ...laterPoints,
+    ]);
+    expect(secondPhone.device.network.listRequests(POINT_PAGE_ROUTE)).toHaveLength(
+      expectedScanCount,
+    );
+  },
+);
+
+it('uploads again what a restored server lacks, even when the point counts are equal', async () => {
+  const { phone, device, server, projectId } = await createPhoneWithProject();
+  const secondPhone = await createSignedInPhone(phone);
+  const backup = server.createBackup();
+  const lostPoints = await storePoints(phone, projectId, 700);
+  await phone.user.sync.syncNow();
+  server.restoreBackup(backup);
+  const otherPoints = await storePoints(
+    secondPhone,
+    projectId,
+    700,
+    device.clock.getTimeMs() + HOUR_MS,
+  );
+  await secondPhone.user.sync.syncNow();
+
+  await phone.user.sync.syncNow();
+
+  expect(server.listPoints(projectId)).toEqual([...lostPoints, ...otherPoints]);
+  expect(await listLocalPoints(phone, projectId)).toEqual([...lostPoints, ...otherPoints]);
+});

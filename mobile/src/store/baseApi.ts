@@ -11,6 +11,8 @@ const TAG_TYPES: ChangeTopic[] = [
   'deletionRequests',
   'syncOps',
   'pointQueue',
+  'recordQueue',
+  'fileDeletionQueue',
 ];
 
 /**

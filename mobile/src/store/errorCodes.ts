@@ -1,5 +1,4 @@
 import { NetworkError } from '../api';
-import { DatabaseClosedError } from '../database/Database';
 import { isStorageFullError } from '../database/storageErrors';
 import type { CrashReporter } from '../device';
 import { ko as errorMessages } from '../i18n/resources/errors';
@@ -31,9 +30,6 @@ export function getErrorCode(error: unknown): MessageErrorCode {
 /** Serializes `error`, and sends it to the crash reporter if it has no known cause. */
 export function captureError(error: unknown, crashReporter: CrashReporter): SerializedAppError {
   const code = getErrorCode(error);
-  // Sign-out closes the database while a screen's query can be pending.
-  if (code === 'unexpected' && !(error instanceof DatabaseClosedError)) {
-    crashReporter.reportError(error);
-  }
+  if (code === 'unexpected') crashReporter.reportError(error);
   return { code };
 }

@@ -13,6 +13,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useAppSelector } from '../../store/hooks';
 import { useListProjectsQuery } from '../../store/projectApi';
 import { SPACING } from '../../theme';
+import { ActiveRecordingNotices } from './ActiveRecordingNotices';
 import { ProjectCard } from './ProjectCard';
 
 const PAGE_SIZE = 30;
@@ -68,6 +69,7 @@ export function ProjectList({ status, onCreate, onClearFilter }: ProjectListProp
       ref={listRef}
       data={projects}
       renderItem={renderProject}
+      ListHeaderComponent={ActiveRecordingNotices}
       keyExtractor={project => project.id}
       onEndReached={() => {
         if (projects.length === limit) setLimit(limit + PAGE_SIZE);

@@ -1,0 +1,83 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+import { Profiler } from 'react';
+import type { Role } from 'react-native';
+import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
+import { createApp, type Application } from '../../src/app/createApp';
+import type { LaunchedApp } from '../../src/app/createAppServices';
+import type { DeviceServices } from '../../src/device';
+import { TestPhone } from '../TestPhone';
+import { FAKE_VIEWS } from './fakeViews';
+
+/** The whole app on a fake device. Its services run before `render` mounts the React tree. */
+export class ScreenPhone extends TestPhone {
+  /** The number of React commits. */
+  commitCount = 0;
+  /** Applied at the next `restart`. */
+  serviceOverrides: Partial<DeviceServices> = {};
+  private application: Application | null = null;
+  private launchResult: LaunchedApp | null = null;
+  private unmountTree: (() => void) | null = null;
+
+  override get app() {
+    if (!this.launchResult) throw new Error('The app is not launched');
+    return this.launchResult;
+  }
+
+  get t() {
+    return this.app.i18n.t;
+  }
+
+  /** Kills the process and launches a new one, which is rendered if the previous one was. */
+  override async restart() {
+    const wasRendered = this.unmountTree !== null;
+    this.unmount();
+    this.application = createApp({
+      ...createFakeDeviceServices(this.device),
+      ...FAKE_VIEWS,
+      ...this.serviceOverrides,
+    });
+    this.launchResult = await this.application.waitForLaunch();
+    await this.device.waitUntilIdle();
+    if (wasRendered) await this.render();
+  }
+
+  async render() {
+    const { App } = this.application!;
+    this.unmountTree = render(
+      <Profiler id="app" onRender={() => (this.commitCount += 1)}>
+        <App />
+      </Profiler>,
+    ).unmount;
+    await this.runAction(() => undefined);
+  }
+
+  unmount() {
+    this.unmountTree?.();
+    this.unmountTree = null;
+  }
+
+  /** Runs `action` in `act`, then waits until the services are idle and React stops committing. */
+  async runAction(action: () => unknown) {
+    await act(async () => void (await action()));
+    let previousCommitCount;
+    do {
+      previousCommitCount = this.commitCount;
+      await act(async () => {
+        await this.device.waitUntilIdle();
+        // Redux Toolkit notifies its subscribers in the next animation frame, a 0 ms timer in Jest.
+        await setTimeout(0);
+      });
+    } while (this.commitCount !== previousCommitCount);
+  }
+
+  press(name: string | RegExp, role: Role = 'button') {
+    const element = screen.getByRole(role, { name });
+    return this.runAction(() => fireEvent.press(element));
+  }
+
+  enterText(label: string, text: string) {
+    const element = screen.getByLabelText(label);
+    return this.runAction(() => fireEvent.changeText(element, text));
+  }
+}

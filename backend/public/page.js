@@ -28,3 +28,13 @@ for (const input of document.querySelectorAll('[data-max-bytes]')) {
     input.reportValidity();
   });
 }
+
+// Ignores the second submission of a double click, which would repeat the action.
+const RESUBMISSION_DELAY_MS = 3_000;
+for (const form of document.querySelectorAll('form[method="post"]')) {
+  form.addEventListener('submit', event => {
+    if (form.classList.contains('submitting')) return event.preventDefault();
+    form.classList.add('submitting');
+    setTimeout(() => form.classList.remove('submitting'), RESUBMISSION_DELAY_MS);
+  });
+}

@@ -10,15 +10,22 @@
   --tone: var(--text-secondary);
   --tone-container: var(--divider);
 }
-.tone-success {
+.tone-success,
+.status-active,
+.status-recording,
+.status-done {
   --tone: var(--primary);
   --tone-container: var(--primary-container);
 }
-.tone-warning {
+.tone-warning,
+.status-pending,
+.status-paused,
+.status-sent {
   --tone: var(--warning);
   --tone-container: var(--warning-container);
 }
-.tone-error {
+.tone-error,
+.status-disabled {
   --tone: var(--error);
   --tone-container: var(--error-container);
 }
@@ -92,6 +99,10 @@
 }
 .button:active {
   transform: scale(0.98);
+}
+.submitting .button[type='submit'] {
+  opacity: 0.7;
+  cursor: progress;
 }
 .button.tonal {
   background: var(--tone-container);

@@ -1,6 +1,8 @@
-import { idSchema, removeUnstorableCharacters } from '@ovoo/core';
+import { idSchema, removeUnstorableCharacters, truncateCodePoints } from '@ovoo/core';
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
+
+const MAX_SEARCH_LENGTH = 254;
 
 export const pageNumberSchema = z.coerce.number().int().min(1).catch(1);
 
@@ -9,6 +11,7 @@ export const searchSchema = z
   .overwrite(removeUnstorableCharacters)
   .normalize('NFC')
   .trim()
+  .overwrite(search => truncateCodePoints(search, MAX_SEARCH_LENGTH))
   .default('');
 
 /** A form submits an unset filter as an empty string. The output is then null. */

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { MAX_FILE_BYTES } from '@ovoo/core';
 import { urlencoded, type ErrorRequestHandler } from 'express';
 import hbs from 'hbs';
 import { Configuration } from '../config/configuration';
@@ -26,6 +27,7 @@ function configureViews(application: NestExpressApplication, timeZone: string): 
   application.set('view options', { layout: false });
   application.enable('view cache');
   application.setLocal('timeZone', timeZone);
+  application.setLocal('maxFileBytes', MAX_FILE_BYTES);
 }
 
 // Exception filters of controllers do not receive the errors of middleware.

@@ -22,7 +22,8 @@ export function createQueryUrl(query: object, overrides: ParsedUrlQueryInput = {
 }
 
 export function setPageLocals(request: Request, response: Response, next: NextFunction): void {
-  const { query } = request;
+  // Links must not repeat the CSRF token of a multipart form.
+  const { csrfToken, ...query } = request.query;
   Object.assign(response.locals, {
     locale: selectLocale(request),
     query,

@@ -5,11 +5,24 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../security/credential.schemas';
+import { accountTranslations } from './translations/accounts';
+import { auditTranslations } from './translations/audit';
+import { consoleTranslations } from './translations/console';
+import { deletionTranslations } from './translations/deletion-requests';
 import { errorTranslations } from './translations/errors';
 import { hostedTranslations } from './translations/hosted';
+import { projectTranslations } from './translations/projects';
 
 export function getTranslations(locale: Locale): object {
-  return { ...hostedTranslations[locale], ...errorTranslations[locale] };
+  return {
+    ...hostedTranslations[locale],
+    ...errorTranslations[locale],
+    ...consoleTranslations[locale],
+    ...accountTranslations[locale],
+    ...projectTranslations[locale],
+    ...deletionTranslations[locale],
+    ...auditTranslations[locale],
+  };
 }
 
 const i18next = createInstance();

@@ -1,5 +1,5 @@
 import type { ParsedUrlQueryInput } from 'node:querystring';
-import { formatKilometers, type Locale } from '@ovoo/core';
+import { formatKilometers, getCategoryLabel, type CategoryId, type Locale } from '@ovoo/core';
 import { createQueryUrl } from './page-locals.middleware';
 import { translateKey } from './translate';
 
@@ -32,8 +32,13 @@ export function createViewHelpers(
       const { data, hash } = parameters.pop() as HelperOptions;
       return translateKey(data.root.locale, (parameters as string[]).join('.'), hash);
     },
-    queryUrl: ({ data, hash }: HelperOptions) => createQueryUrl(data.root.query, hash),
+    createQueryUrl: ({ data, hash }: HelperOptions) => createQueryUrl(data.root.query, hash),
     equals: (left: unknown, right: unknown) => left === right,
+    hasFilter: ({ page, ...filter }: Record<string, unknown> = {}) =>
+      Object.values(filter).some(Boolean),
+    getCategoryLabel: (id: CategoryId, { data }: HelperOptions) =>
+      getCategoryLabel(id, data.root.locale),
+    formatPercentage: (part: number, total: number) => `${total && (100 * part) / total}%`,
     formatDatetime: createDatetimeFormatter(timeZone),
     formatNumber: (value: number) => numberFormat.format(value),
     formatKilometers,

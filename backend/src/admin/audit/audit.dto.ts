@@ -12,7 +12,6 @@ export const AUDIT_ACTIONS = [
   'password_link_issued',
   'draft_created',
   'document_assigned',
-  'document_downloaded',
   'document_removed',
   'projects_exported',
   'deletion_completed',

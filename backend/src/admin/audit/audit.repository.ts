@@ -8,6 +8,7 @@ export interface NewAuditEntry {
   /** Null for the command line. */
   administratorId: string | null;
   action: AuditAction;
+  /** Defaults to the owner of `projectId`. */
   accountId?: string;
   projectId?: string;
   documentId?: string;
@@ -23,7 +24,7 @@ export class AuditRepository {
     const { administratorId, action, accountId, projectId, documentId, role } = entry;
     await sql.execute(
       `INSERT INTO audit_entries (administrator_id, action, account_id, project_id, document_id, role)
-       VALUES ($1, $2, $3, $4, $5, $6)`,
+       VALUES ($1, $2, COALESCE($3, (SELECT owner_id FROM projects WHERE id = $4)), $4, $5, $6)`,
       [administratorId, action, accountId, projectId, documentId, role],
     );
   }

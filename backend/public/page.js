@@ -20,9 +20,11 @@ for (const button of document.querySelectorAll('[data-copy-input]')) {
   });
 }
 
-// Rejects an oversized file before its upload starts.
+// Shows the selected file's name, and rejects an oversized file before its upload starts.
 for (const input of document.querySelectorAll('[data-max-bytes]')) {
   input.addEventListener('change', () => {
+    const output = input.parentElement.querySelector('output');
+    output.value = input.files[0]?.name ?? output.defaultValue;
     const isOversized = input.files[0]?.size > Number(input.dataset.maxBytes);
     input.setCustomValidity(isOversized ? input.dataset.oversizedMessage : '');
     input.reportValidity();

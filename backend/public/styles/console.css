@@ -88,8 +88,10 @@
 }
 .facts dd {
   font-size: 1rem;
-  font-variant-numeric: tabular-nums;
   font-weight: 600;
+}
+.facts time {
+  font-variant-numeric: normal;
 }
 
 .document {
@@ -118,6 +120,9 @@
 }
 
 @media (max-width: 30rem) {
+  .facts dd {
+    font-size: 0.9375rem;
+  }
   .document .icon-tile {
     display: none;
   }

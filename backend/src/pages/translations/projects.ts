@@ -38,6 +38,7 @@ const ko = {
     attachedByOwner: '담당자가 첨부함',
     endedHint: '종료된 프로젝트의 확정서는 담당자가 앱에서 프로젝트를 열 때 내려받습니다.',
     file: '파일',
+    selectFile: '파일을 선택하거나 끌어다 놓으세요',
     fileHint:
       'PDF, JPG, PNG · 최대 {{maxFileMegabytes}}MB · 암호가 걸린 PDF는 앱에서 열리지 않습니다.',
     titleLabel: '제목 (선택)',
@@ -90,6 +91,7 @@ const mn: typeof ko = {
     attachedByOwner: 'Хариуцагч хавсаргасан',
     endedHint: 'Дууссан төслийн хуудас хариуцагч аппдаа төслөө нээх үед татагдана.',
     file: 'Файл',
+    selectFile: 'Файл сонгох эсвэл чирж тавих',
     fileHint: 'PDF, JPG, PNG · {{maxFileMegabytes}} МБ хүртэл · Нууц үгтэй PDF аппад нээгдэхгүй.',
     titleLabel: 'Гарчиг (заавал биш)',
     titleHint: 'Хоосон орхивол файлын нэрийг авна.',

@@ -21,6 +21,8 @@ import {
 } from './serverState';
 import type { MediaFile } from './tables';
 
+const UNSATISFIABLE_RANGE = -1;
+
 function getUploadedFile(request: Request): MediaFile {
   const bytes = request.file?.buffer;
   if (!bytes) throw new ApiError('validation_failed', 'file: Required');
@@ -67,6 +69,8 @@ export function createMediaRoutes(state: ServerState): Router {
       if (range) {
         response.set('Content-Range', `bytes ${range.start}-${range.end}/${bytes.length}`);
         response.status(206).send(bytes.subarray(range.start, range.end + 1));
+      } else if (ranges === UNSATISFIABLE_RANGE) {
+        response.set('Content-Range', `bytes */${bytes.length}`).status(416).end();
       } else {
         response.send(bytes);
       }

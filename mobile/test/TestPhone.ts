@@ -24,9 +24,14 @@ export class TestPhone {
   }
 
   /** Kills the running process, if any, and launches a new one on the same storage. */
-  async restart() {
+  async launchApp() {
     this.launchedApp = null;
     this.launchedApp = await createAppServices(createFakeDeviceServices(this.device));
+  }
+
+  /** Resolves after the sync cycle that the launch starts. */
+  async restart() {
+    await this.launchApp();
     await this.device.waitUntilIdle();
   }
 

@@ -12,7 +12,6 @@ import {
   type OAuthApi,
 } from '../api';
 import type { DeviceSettings } from '../database/DeviceSettings';
-import { isStorageFullError } from '../database/storageErrors';
 import type { DeviceServices } from '../device';
 import {
   authorizeUser,
@@ -164,8 +163,7 @@ export class Session {
   }
 
   private readonly reportUnexpectedError = (error: unknown): void => {
-    const isExpected =
-      error instanceof NetworkError || error instanceof HttpError || isStorageFullError(error);
+    const isExpected = error instanceof NetworkError || error instanceof HttpError;
     if (!isExpected) this.options.device.crashReporter.reportError(error);
   };
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../components/Dialog';
 import { useAsyncAction } from './useAsyncAction';
@@ -39,11 +40,15 @@ export function useRecordingControls(
   const [pauseRecording] = useAsyncAction(() => recorder.pause(projectId));
 
   const [stopRecording] = useAsyncAction(async () => {
+    const canPause = recorder.getState().projectId === projectId;
     const command = await showDialog({
       title: t('projectDetail.stopDialog.title'),
-      message: t('projectDetail.stopDialog.message'),
+      message: compact([
+        t('projectDetail.stopDialog.message'),
+        canPause && t('projectDetail.stopDialog.pauseAdvice'),
+      ]).join(' '),
       actions: [
-        ...(recorder.getState().projectId === projectId
+        ...(canPause
           ? ([{ value: 'pause', label: t('projectDetail.controls.pause') }] as const)
           : []),
         { value: 'stop', label: t('projectDetail.controls.stop'), variant: 'danger' },

@@ -1,16 +1,19 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { MapPadding, MapViewProps } from '../../device';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useDeviceServices } from '../../hooks/useServices';
-import { createThemedStyles, RADII, SPACING, useTheme } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../theme';
+import { IconButton, type IconButtonProps } from '../IconButton';
 import { createGraticuleSource, getGraticuleStepDegrees } from './graticuleSource';
 import { MAP_IMAGES } from './mapImages';
 import { ScaleBar } from './ScaleBar';
 import type { MapCameraController } from './useMapCamera';
 import { ZoomControl } from './ZoomControl';
 
-/** Fits a row of buttons above the zoom control. */
-const MIN_WINDOW_HEIGHT = 180;
+const BUTTON_STRIDE = MIN_TOUCH_SIZE + SPACING.sm;
+/** Fits `topRight` above the zoom control. */
+const MIN_WINDOW_HEIGHT = 178;
 /** The space that the base map's logo occupies below the scale bar. */
 const ATTRIBUTION_HEIGHT = 26;
 const WINDOW_INSETS = { top: SPACING.md, right: SPACING.md, bottom: SPACING.md, left: SPACING.md };
@@ -27,8 +30,8 @@ export interface MapCanvasProps
   fullScreenInsets?: MapPadding;
   topLeft?: ReactNode;
   topRight?: ReactNode;
-  /** Next to the zoom control. */
-  bottomRight?: ReactNode;
+  /** Above the zoom control, or beside it when the map is too short. */
+  buttons: readonly IconButtonProps[];
   /** At the bottom edge. It covers the controls of a window, which has no space for both. */
   card?: ReactNode;
 }
@@ -40,7 +43,7 @@ export function MapCanvas({
   fullScreenInsets,
   topLeft,
   topRight,
-  bottomRight,
+  buttons,
   card,
   onLayout,
   ...mapViewProps
@@ -50,6 +53,8 @@ export function MapCanvas({
   const styles = useStyles();
   const { camera } = cameraController;
   const insets = fullScreenInsets ?? WINDOW_INSETS;
+  const [{ height }, handleLayout] = useLayoutSize();
+  const isShort = height < MIN_WINDOW_HEIGHT + buttons.length * BUTTON_STRIDE;
 
   const stepDegrees = getGraticuleStepDegrees(camera.zoom);
   const columnIndex = Math.round(camera.center.lng / stepDegrees);
@@ -61,7 +66,12 @@ export function MapCanvas({
   const allSources = useMemo(() => [graticule, ...sources], [graticule, sources]);
 
   return (
-    <View onLayout={onLayout} style={[styles.canvas, !fullScreenInsets && styles.window]}>
+    <View
+      onLayout={event => {
+        handleLayout(event);
+        onLayout?.(event);
+      }}
+      style={[styles.canvas, !fullScreenInsets && styles.window]}>
       <View style={StyleSheet.absoluteFill}>
         <MapView
           {...mapViewProps}
@@ -76,16 +86,16 @@ export function MapCanvas({
         />
       </View>
       <View style={[styles.overlay, insets]}>
-        <View style={[styles.row, styles.topRow]}>
-          <View style={[styles.row, styles.flexible]}>{topLeft}</View>
-          {topRight}
-        </View>
-        <View style={[styles.row, styles.bottomRow]}>
+        <View style={styles.controls}>
+          <View style={[styles.topLeft, !!topRight && styles.narrowed]}>{topLeft}</View>
+          <View style={styles.topRight}>{topRight}</View>
           <View style={styles.scaleBar}>
             <ScaleBar camera={camera} />
           </View>
-          <View style={[styles.row, styles.bottomRow, fullScreenInsets && styles.column]}>
-            {bottomRight}
+          <View style={[styles.buttons, isShort && styles.buttonRow]}>
+            {buttons.map(button => (
+              <IconButton key={button.label} variant="floating" {...button} />
+            ))}
             <ZoomControl zoom={camera.zoom} onChange={cameraController.changeZoom} />
           </View>
         </View>
@@ -104,15 +114,23 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.card,
   },
   overlay: { position: 'absolute', gap: SPACING.sm, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
-  column: { flexDirection: 'column' },
-  flexible: { flex: 1 },
-  topRow: { flexGrow: 1, alignItems: 'flex-start' },
-  bottomRow: { alignItems: 'flex-end' },
+  controls: { flex: 1, pointerEvents: 'box-none' },
+  topLeft: { flexDirection: 'row', pointerEvents: 'none' },
+  narrowed: { marginRight: BUTTON_STRIDE },
+  topRight: { position: 'absolute', top: 0, right: 0 },
+  buttons: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  buttonRow: { flexDirection: 'row' },
   scaleBar: {
-    flex: 1,
-    paddingLeft: SPACING.xs,
-    paddingBottom: ATTRIBUTION_HEIGHT,
+    position: 'absolute',
+    left: SPACING.xs,
+    bottom: ATTRIBUTION_HEIGHT,
     pointerEvents: 'none',
   },
   card: { marginBottom: ATTRIBUTION_HEIGHT },

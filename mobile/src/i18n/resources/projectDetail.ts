@@ -17,13 +17,13 @@ export const ko = {
     length: '거리',
     duration: '시간',
     pinCount: '핀',
-    gapLength: '기록되지 않은 구간 {{length}} 포함',
   },
   controls: { start: '기록 시작', pause: '일시정지', resume: '이어서 기록', stop: '기록 종료' },
   viewSummary: '요약 보기',
   stopDialog: {
     title: '기록을 종료할까요?',
-    message: '종료한 프로젝트는 다시 기록할 수 없습니다. 투어가 계속된다면 일시정지를 선택하세요.',
+    message: '종료한 프로젝트는 다시 기록할 수 없습니다.',
+    pauseAdvice: '투어가 계속된다면 일시정지를 선택하세요.',
   },
   pauseOtherDialog: {
     title: '다른 프로젝트를 기록하고 있습니다',
@@ -33,7 +33,7 @@ export const ko = {
   },
   emptyRoute: {
     notStarted: '기록을 시작하면 경로가 여기에 그려집니다. 인터넷이 없어도 됩니다.',
-    noPoints: '기록된 경로가 없습니다.',
+    noPoints: '기록된 경로가 없습니다',
   },
   locationProblem: {
     title: '위치 꺼짐 — 경로를 기록할 수 없습니다',
@@ -90,14 +90,13 @@ export const mn: typeof ko = {
     length: 'Зай',
     duration: 'Хугацаа',
     pinCount: 'Тэмдэглэгээ',
-    gapLength: 'Бичигдээгүй {{length}} орсон',
   },
   controls: { start: 'Бичиж эхлэх', pause: 'Түр зогсоох', resume: 'Үргэлжлүүлэх', stop: 'Дуусгах' },
   viewSummary: 'Хураангуй харах',
   stopDialog: {
     title: 'Бичлэгийг дуусгах уу?',
-    message:
-      'Дуусгасан төсөлд дахин бичих боломжгүй. Аялал үргэлжлэх бол «Түр зогсоох»-ыг сонгоно уу.',
+    message: 'Дуусгасан төсөлд дахин бичих боломжгүй.',
+    pauseAdvice: 'Аялал үргэлжлэх бол «Түр зогсоох»-ыг сонгоно уу.',
   },
   pauseOtherDialog: {
     title: 'Өөр төсөл бичиж байна',
@@ -106,7 +105,7 @@ export const mn: typeof ko = {
   },
   emptyRoute: {
     notStarted: 'Бичиж эхлэхэд маршрут энд зурагдана. Интернэт шаардахгүй.',
-    noPoints: 'Бичигдсэн маршрут алга.',
+    noPoints: 'Бичигдсэн маршрут алга',
   },
   locationProblem: {
     title: 'Байршил унтраалттай — маршрут бичих боломжгүй',

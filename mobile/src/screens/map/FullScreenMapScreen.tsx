@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import Close from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { DayChips } from './DayChips';
 import { ProjectMap } from './ProjectMap';
+import { useDateSelection } from './useDateSelection';
 import { useProjectDay } from './useProjectDay';
 
 const HEADER_HEIGHT = SPACING.md + MIN_TOUCH_SIZE + SPACING.sm;
@@ -21,6 +21,7 @@ export function FullScreenMapScreen({
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const projectDay = useProjectDay(route.params);
+  const selectDate = useDateSelection();
   const fitPadding = useMemo(
     () => ({
       top: top + HEADER_HEIGHT + 88,
@@ -30,18 +31,6 @@ export function FullScreenMapScreen({
     }),
     [top, right, bottom, left],
   );
-
-  // Project detail is updated at once, because the system's back gesture passes no parameters.
-  function selectDate(localDate: string | null): void {
-    for (const { key, name } of navigation.getState().routes) {
-      if (name === 'ProjectDetail' || key === route.key) {
-        navigation.dispatch({
-          ...CommonActions.setParams({ localDate, screen: undefined }),
-          source: key,
-        });
-      }
-    }
-  }
 
   return (
     <Column isFlexible>
@@ -73,6 +62,7 @@ export function FullScreenMapScreen({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
-  chips: { flexShrink: 1 },
+  // The chips scroll under the Close button, which hides their clipped edge.
+  chips: { flexShrink: 1, marginRight: -SPACING.lg },
   close: { marginLeft: 'auto' },
 });

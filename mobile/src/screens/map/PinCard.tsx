@@ -10,22 +10,18 @@ import { Touchable } from '../../components/Touchable';
 import { useGetPinQuery } from '../../store/pinApi';
 import { createThemedStyles, RADII } from '../../theme';
 import { PinSummary } from '../pins/PinSummary';
+import type { PinSelection } from './usePinSelection';
 
-interface PinCardProps {
+interface PinCardProps extends PinSelection {
   pinId: string;
-  /** From 1 to `pinCount`, the number of pins whose markers overlap. */
-  pinNumber: number;
-  pinCount: number;
-  onNext: () => void;
-  onClose: () => void;
 }
 
 export function PinCard({
   pinId,
   pinNumber,
   pinCount,
-  onNext,
-  onClose,
+  selectPins,
+  showNextPin,
 }: PinCardProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -40,12 +36,12 @@ export function PinCard({
           iconSize={20}
           variant="plain"
           label={t('map.closePinCard')}
-          onPress={onClose}
+          onPress={() => selectPins([])}
         />
         {pinCount > 1 && (
           <Touchable
             aria-label={t('map.nextOverlappingPin', { pinNumber, pinCount })}
-            onPress={onNext}
+            onPress={showNextPin}
             style={styles.next}>
             <AppText
               variant="captionStrong"

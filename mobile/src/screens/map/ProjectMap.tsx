@@ -1,8 +1,8 @@
+import { compact } from 'es-toolkit';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
 import {
   calculateFittedCamera,
   extendBounds,
@@ -19,6 +19,7 @@ import { FixStatus } from './FixStatus';
 import { PinCard } from './PinCard';
 import { findNearestPins, findOverlappingPins } from './pinProximity';
 import { useIsRecordingOnDevice, useLatestFix } from './useLatestFix';
+import { usePinSelection } from './usePinSelection';
 import type { ProjectDay } from './useProjectDay';
 import { useProjectSources } from './useProjectSources';
 import { useRouteCamera } from './useRouteCamera';
@@ -58,34 +59,38 @@ export function ProjectMap({
     );
     return bounds && !isLoading ? calculateFittedCamera(bounds, viewSize, fitPadding) : null;
   }, [totals, pins, fixPosition, isLoading, viewSize, fitPadding]);
-  const cameraController = useRouteCamera(fittedCamera, fixPosition);
-
-  // `index` counts presses of the card's "next" button and wraps around.
-  const [selection, setSelection] = useState({ localDate, pinIds: [] as string[], index: 0 });
-  const selectPins = (pinIds: string[]): void => setSelection({ localDate, pinIds, index: 0 });
-  if (selection.localDate !== localDate) {
-    selectPins([]);
-    cameraController.fitContent();
-  }
-  const pinIds = selection.pinIds.filter(pinId => pins.some(pin => pin.id === pinId));
-  const pinIndex = selection.index % pinIds.length;
-  const selectedPinId = pinIds[pinIndex] ?? null;
-  const sources = useProjectSources(projectDay, totals, fixPosition, selectedPinId);
+  const cameraController = useRouteCamera(fittedCamera, fixPosition, localDate);
+  const { camera, mode, moveCamera } = cameraController;
+  const selection = usePinSelection(pins);
+  const sources = useProjectSources(projectDay, totals, fixPosition, selection.pinId);
 
   function handleFeaturePress({ position, properties }: MapFeaturePress): void {
-    const { zoom } = cameraController.camera;
     const pin = pins.find(({ id }) => id === properties.id);
-    selectPins(pin ? findOverlappingPins(pins, pin, zoom).map(({ id }) => id) : []);
-    const clusterBounds = pin
-      ? null
-      : extendBounds(null, findNearestPins(pins, position, Number(properties.point_count)));
-    const nextCamera = clusterBounds && calculateFittedCamera(clusterBounds, viewSize, fitPadding);
-    cameraController.moveCamera(
-      nextCamera
-        ? { ...nextCamera, zoom: Math.max(nextCamera.zoom, zoom + 1) }
-        : { center: position },
+    selection.selectPins(pin ? findOverlappingPins(pins, pin, camera.zoom) : []);
+    if (pin) return moveCamera({ center: position });
+    const bounds = extendBounds(
+      null,
+      findNearestPins(pins, position, Number(properties.point_count)),
     );
+    if (!bounds) return;
+    const { center, zoom } = calculateFittedCamera(bounds, viewSize, fitPadding);
+    moveCamera({ center, zoom: Math.max(zoom, camera.zoom + 1) });
   }
+
+  const buttons = compact([
+    isFixInSelection &&
+      mode !== 'follow' && {
+        icon: LocateFixed,
+        label: t('map.followPosition'),
+        onPress: cameraController.followFix,
+      },
+    fittedCamera &&
+      (!isFixInSelection || mode !== 'fit') && {
+        icon: RouteIcon,
+        label: t('map.fitRoute'),
+        onPress: cameraController.fitContent,
+      },
+  ]);
 
   return (
     <MapCanvas
@@ -94,40 +99,11 @@ export function ProjectMap({
       sources={sources}
       cameraController={cameraController}
       onLayout={handleLayout}
-      onPress={() => selectPins([])}
+      onPress={() => selection.selectPins([])}
       onFeaturePress={handleFeaturePress}
       topLeft={isRecording ? <FixStatus fix={fix} /> : !totals && !isLoading && emptyLabel}
-      bottomRight={
-        <>
-          {isFixInSelection && cameraController.mode !== 'follow' && (
-            <IconButton
-              icon={LocateFixed}
-              variant="floating"
-              label={t('map.followPosition')}
-              onPress={cameraController.followFix}
-            />
-          )}
-          {fittedCamera && (
-            <IconButton
-              icon={RouteIcon}
-              variant="floating"
-              label={t('map.fitRoute')}
-              onPress={cameraController.fitContent}
-            />
-          )}
-        </>
-      }
-      card={
-        selectedPinId && (
-          <PinCard
-            pinId={selectedPinId}
-            pinNumber={pinIndex + 1}
-            pinCount={pinIds.length}
-            onNext={() => setSelection({ ...selection, index: pinIndex + 1 })}
-            onClose={() => selectPins([])}
-          />
-        )
-      }
+      buttons={buttons}
+      card={selection.pinId && <PinCard {...selection} pinId={selection.pinId} />}
     />
   );
 }

@@ -21,14 +21,22 @@ export interface RouteCameraController extends MapCameraController {
   followFix: () => void;
 }
 
+/** A change of `localDate` returns to the mode `fit`. */
 export function useRouteCamera(
   fittedCamera: MapCamera | null,
   fixPosition: Position | null,
+  localDate: string | null,
 ): RouteCameraController {
   const controller = useMapCamera(fittedCamera ?? DEFAULT_CAMERA);
   const { camera, moveCamera } = controller;
   const [mode, setMode] = useState<CameraMode>('fit');
   const hasFittedRef = useRef(false);
+
+  const [previousDate, setPreviousDate] = useState(localDate);
+  if (localDate !== previousDate) {
+    setPreviousDate(localDate);
+    setMode('fit');
+  }
 
   const applyMode = useEffectEvent(() => {
     const followCamera = fixPosition && { center: fixPosition, zoom: camera.zoom };

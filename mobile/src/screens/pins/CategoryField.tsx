@@ -12,6 +12,7 @@ import type { PinDraft } from '../../database/pinDraftRepository';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, ICON_STROKE_WIDTH, RADII, SPACING, useTheme } from '../../theme';
 
+const MAX_COLUMN_COUNT = 4;
 /** Above this font scale, a word no longer fits a quarter of the screen's width. */
 const MAX_COMPACT_FONT_SCALE = 1.3;
 
@@ -29,9 +30,10 @@ export const CategoryField = memo(function CategoryField({
   const { formatCategory } = useFormatters();
   const { colors, categoryColors } = useTheme();
   const styles = useStyles();
-  const columnCount = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE ? 2 : 4;
+  const columnCount =
+    useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE ? 2 : MAX_COLUMN_COUNT;
 
-  function renderTile(categoryId: CategoryId): ReactElement {
+  function renderTile(categoryId: CategoryId, tileCount: number): ReactElement {
     const isSelected = categoryId === selectedId;
     const { color } = categoryColors[categoryId];
     const Glyph = getCategoryIcon(categoryId);
@@ -43,7 +45,11 @@ export const CategoryField = memo(function CategoryField({
         aria-label={label}
         aria-checked={isSelected}
         onPress={() => onChange({ categoryId })}
-        style={[styles.tile, isSelected && { backgroundColor: color }]}>
+        style={[
+          styles.tile,
+          tileCount < MAX_COLUMN_COUNT && styles.equalWidth,
+          isSelected && { backgroundColor: color },
+        ]}>
         <Glyph
           aria-hidden
           color={isSelected ? colors.onPrimary : color}
@@ -65,7 +71,7 @@ export const CategoryField = memo(function CategoryField({
       <Column role="radiogroup" aria-label={t('pins.category.label')} gap="sm">
         {chunk(CATEGORY_IDS, columnCount).map(rowIds => (
           <Row key={rowIds[0]} style={styles.row}>
-            {rowIds.map(renderTile)}
+            {rowIds.map(categoryId => renderTile(categoryId, rowIds.length))}
           </Row>
         ))}
       </Column>
@@ -76,7 +82,8 @@ export const CategoryField = memo(function CategoryField({
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   row: { alignItems: 'stretch' },
-  // Tiles are equally wide unless a label needs more than `minWidth`.
+  equalWidth: { flexBasis: 0 },
+  // In a full row, a label that is wider than `minWidth` widens its tile.
   tile: {
     flexGrow: 1,
     flexShrink: 1,

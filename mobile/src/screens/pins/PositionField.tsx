@@ -1,7 +1,7 @@
 import type { Position } from '@ovoo/core';
-import Crosshair from 'lucide-react-native/icons/crosshair';
+import { compact } from 'es-toolkit';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Move from 'lucide-react-native/icons/move';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pointer from 'lucide-react-native/icons/pointer';
 import {
   memo,
@@ -13,8 +13,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FormField';
-import { IconButton } from '../../components/IconButton';
 import {
   DEFAULT_CAMERA,
   MapCanvas,
@@ -24,14 +24,32 @@ import {
   useMapCamera,
   wrapLongitude,
 } from '../../components/MapCanvas';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { showToast } from '../../components/Toast';
 import type { PinDraft } from '../../database/pinDraftRepository';
 import { useDeviceServices, useUserServices } from '../../hooks/useServices';
 import { getLocalDate } from '../../records/localDate';
+import { SPACING } from '../../theme';
 import { useRouteSources } from '../map/useProjectSources';
 
 const EDITOR_ZOOM = 15;
+
+/** Five decimals resolve about 1 m. */
+function PositionCaption({ lat, lng }: Position): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row isWrapping style={styles.caption}>
+      <AppText variant="caption" color="textSecondary">
+        {t('pins.position.adjustHint')}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        isNumeric
+        selectable>{`${lat.toFixed(5)}, ${lng.toFixed(5)}`}</AppText>
+    </Row>
+  );
+}
 
 interface PositionFieldProps extends Pick<PinDraft, 'projectId' | 'position' | 'categoryId'> {
   mapCenter: Position | null;
@@ -86,31 +104,21 @@ export const PositionField = memo(function PositionField({
     return { position, element, onDragEnd: movePin };
   }, [position, categoryId, movePin]);
 
-  function renderPositionButton(): ReactElement | null {
-    if (hasFix) {
-      return (
-        <IconButton
-          icon={LocateFixed}
-          variant="floating"
-          label={t('pins.position.useCurrent')}
-          onPress={() => {
-            const fixPosition = recorder.getPinPosition(projectId);
-            if (fixPosition) movePin(fixPosition);
-            else showToast(t('pins.position.noCurrentFix'), 'error');
-          }}
-        />
-      );
-    }
-    // A screen reader cannot tap a position on the map.
-    return position ? null : (
-      <IconButton
-        icon={Crosshair}
-        variant="floating"
-        label={t('pins.position.useMapCenter')}
-        onPress={() => movePin(camera.center)}
-      />
-    );
+  function movePinToFix(): void {
+    const fixPosition = recorder.getPinPosition(projectId);
+    if (fixPosition) movePin(fixPosition);
+    else showToast(t('pins.position.noCurrentFix'), 'error');
   }
+
+  const buttons = compact([
+    hasFix && { icon: LocateFixed, label: t('pins.position.useCurrent'), onPress: movePinToFix },
+    // A screen reader cannot tap a position on the map.
+    !position && {
+      icon: MapPinPlus,
+      label: t('pins.position.useMapCenter'),
+      onPress: () => movePin(camera.center),
+    },
+  ]);
 
   return (
     <Column gap="sm" style={styles.field}>
@@ -121,14 +129,11 @@ export const PositionField = memo(function PositionField({
         draggableMarker={marker}
         onPress={movePin}
         topLeft={
-          position ? (
-            <MapLabel icon={Move} text={t('pins.position.adjustHint')} />
-          ) : (
-            <MapLabel icon={Pointer} tone="warning" text={t('pins.position.setHint')} />
-          )
+          !position && <MapLabel icon={Pointer} tone="warning" text={t('pins.position.setHint')} />
         }
-        bottomRight={renderPositionButton()}
+        buttons={buttons}
       />
+      {position && <PositionCaption {...position} />}
       {isSubmitted && !position && <FieldError message={t('pins.position.required')} />}
     </Column>
   );
@@ -139,5 +144,6 @@ const MARKER_SCALE = 1.3;
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, minHeight: 216 },
+  caption: { justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
   marker: { width: MARKER_SIZE.width * MARKER_SCALE, height: MARKER_SIZE.height * MARKER_SCALE },
 });

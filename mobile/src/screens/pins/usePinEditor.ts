@@ -1,4 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@ovoo/core';
+import { useRoute } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +11,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUserServices } from '../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { PhotoItem } from '../../media/PhotoService';
+import type { RootScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useListPhotosQuery, type PinEditorSetup } from '../../store/pinApi';
+import { useDateSelection } from '../map/useDateSelection';
 import { useDraftStorage } from './useDraftStorage';
 
 export interface PinEditorState {
@@ -30,6 +33,8 @@ export function usePinEditor({ initialDraft, isRestored }: PinEditorSetup): PinE
   const { t } = useTranslation();
   const services = useUserServices();
   const navigation = useRootNavigation();
+  const selectedDate = useRoute<RootScreenProps<'PinEditor'>['route']>().params.localDate;
+  const selectDate = useDateSelection();
   const { showConfirmation } = useDialogs();
   const [draft, setDraft] = useState(initialDraft);
   const { pinId, removedPhotoIds } = draft;
@@ -71,9 +76,11 @@ export function usePinEditor({ initialDraft, isRestored }: PinEditorSetup): PinE
     showToast(message);
   }
 
-  const [savePin, isSaving] = useAsyncAction(() =>
-    closeEditor(() => services.pinDrafts.savePin(draft), t('pins.editor.saved')),
-  );
+  const [savePin, isSaving] = useAsyncAction(async () => {
+    await closeEditor(() => services.pinDrafts.savePin(draft), t('pins.editor.saved'));
+    // A pin that is added while recording has today's date, which another day's filter would hide.
+    if (selectedDate && selectedDate !== draft.localDate) selectDate(draft.localDate);
+  });
 
   const [deletePin] = useAsyncAction(async () => {
     const isConfirmed = await showConfirmation({

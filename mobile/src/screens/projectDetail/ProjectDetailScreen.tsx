@@ -6,19 +6,18 @@ import { useUserServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetProjectQuery } from '../../store/projectApi';
 import { DayChips } from '../map/DayChips';
+import { useDateSelection } from '../map/useDateSelection';
 import { useProjectDay } from '../map/useProjectDay';
 import { ProjectHeader } from './ProjectHeader';
 import { ProjectTabs } from './ProjectTabs';
 
-export function ProjectDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ProjectDetail'>): ReactElement {
+export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>): ReactElement {
   const { t } = useTranslation();
   const { sync } = useUserServices();
   const { projectId } = route.params;
   const projectQuery = useGetProjectQuery(projectId);
   const projectDay = useProjectDay(route.params);
+  const selectDate = useDateSelection();
   const project = projectQuery.data;
 
   useEffect(() => {
@@ -34,11 +33,7 @@ export function ProjectDetailScreen({
   }
   return (
     <Screen header={<ProjectHeader project={project} localDate={projectDay.localDate} />}>
-      <DayChips
-        projectDay={projectDay}
-        // A remaining `screen` parameter would select its tab again.
-        onSelect={localDate => navigation.setParams({ localDate, screen: undefined })}
-      />
+      <DayChips projectDay={projectDay} onSelect={selectDate} />
       <ProjectTabs project={project} projectDay={projectDay} />
     </Screen>
   );

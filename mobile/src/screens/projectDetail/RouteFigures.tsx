@@ -7,9 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRouteSummary } from '../../hooks/useRouteSummary';
 import { SPACING } from '../../theme';
 import { selectRouteTotals } from '../../track/routeSummary';
+import { GapNote } from '../summary/GapNote';
 import type { ProjectTabProps } from './projectTabProps';
-
-const MIN_REPORTED_GAP_LENGTH_M = 100;
 
 export function RouteFigures({ projectDay }: Pick<ProjectTabProps, 'projectDay'>): ReactElement {
   const { t } = useTranslation();
@@ -24,14 +23,19 @@ export function RouteFigures({ projectDay }: Pick<ProjectTabProps, 'projectDay'>
     { label: t('projectDetail.figures.length'), value: formatDistance(lengthM) },
     { label: t('projectDetail.figures.duration'), value: formatDuration(durationMs) },
     { label: t('projectDetail.figures.pinCount'), value: formatCount(projectDay.pins.length) },
-  ];
+  ].map(figure => (projectDay.isLoading ? { ...figure, value: '–' } : figure));
   return (
     <Column gap="xs" style={styles.container}>
       <Row isWrapping>
         {figures.map(({ label, value }) => (
-          <Column key={label} accessible style={styles.figure}>
+          <Column
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${value}`}
+            style={styles.figure}>
             <AppText variant="heading" isNumeric>
-              {projectDay.isLoading ? '–' : value}
+              {value}
             </AppText>
             <AppText variant="caption" color="textSecondary">
               {label}
@@ -39,11 +43,7 @@ export function RouteFigures({ projectDay }: Pick<ProjectTabProps, 'projectDay'>
           </Column>
         ))}
       </Row>
-      {gapLengthM >= MIN_REPORTED_GAP_LENGTH_M && (
-        <AppText variant="caption" color="warning" isCentered isNumeric>
-          {t('projectDetail.figures.gapLength', { length: formatDistance(gapLengthM) })}
-        </AppText>
-      )}
+      <GapNote gapLengthM={gapLengthM} color="warning" isCentered />
     </Column>
   );
 }

@@ -19,7 +19,7 @@ import { RouteActions } from './RouteActions';
 import { RouteFigures } from './RouteFigures';
 import { RouteLoadNotice } from './RouteLoadNotice';
 
-const FIT_PADDING = { top: 88, right: 72, bottom: 64, left: 32 };
+const FIT_PADDING = { top: 56, right: 84, bottom: 32, left: 28 };
 
 /** The map takes the height that the notices leave. The actions never scroll out of reach. */
 export function RouteTab(props: ProjectTabProps): ReactElement {
@@ -46,12 +46,14 @@ export function RouteTab(props: ProjectTabProps): ReactElement {
           projectDay={projectDay}
           fitPadding={FIT_PADDING}
           emptyLabel={
-            <MapLabel
-              icon={Info}
-              text={t(
-                `projectDetail.emptyRoute.${project.status === 'draft' ? 'notStarted' : 'noPoints'}`,
-              )}
-            />
+            project.remotePointCount === 0 && (
+              <MapLabel
+                icon={Info}
+                text={t(
+                  `projectDetail.emptyRoute.${project.status === 'draft' ? 'notStarted' : 'noPoints'}`,
+                )}
+              />
+            )
           }
           topRight={
             <IconButton

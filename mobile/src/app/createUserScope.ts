@@ -34,10 +34,11 @@ export async function createUserScope(
   database.events.on('change', topics => {
     if (topics.has('projects')) void recorder.reconcile();
     if (topics.has('recordQueue')) sync.handleLocalEdit();
+    if (topics.has('pointQueue')) sync.handleRecordingActivity();
     if (topics.has('syncOps') || topics.has('pointQueue')) void sync.refreshStoredStatus();
     if (topics.has('fileDeletionQueue')) mediaStore.deleteQueuedFiles().catch(reportError);
   });
-  recorder.events.on('fix', () => sync.handleLocationFix());
+  recorder.events.on('fix', () => sync.handleRecordingActivity());
   sync.events.on('serverReached', () => void session.refreshProfile());
   const disconnectStore = connectStore(store, services);
 

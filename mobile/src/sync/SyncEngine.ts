@@ -96,14 +96,16 @@ export class SyncEngine {
     this.scheduleCycle(EDIT_SYNC_DELAY_MS);
   }
 
-  /** Starts the cycle directly: the system can suspend timers while it still delivers fixes. */
-  handleLocationFix(): void {
+  handleRecordingActivity(): void {
+    if (!this.status.isConnected) return;
     const dueTimeMs = Math.max(
       this.lastCycleTimeMs + POINT_SYNC_INTERVAL_MS,
       this.rateLimitEndTimeMs,
     );
-    if (this.status.isConnected && this.getTimeMs() >= dueTimeMs)
-      void this.scheduler.requestCycle();
+    const delayMs = dueTimeMs - this.getTimeMs();
+    // A due cycle starts directly: the system can suspend timers while it still delivers fixes.
+    if (delayMs <= 0) void this.scheduler.requestCycle();
+    else this.scheduler.scheduleCycle(delayMs);
   }
 
   refreshStoredStatus(): Promise<void> {

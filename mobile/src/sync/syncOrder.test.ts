@@ -121,6 +121,14 @@ describe('triggers', () => {
     expect(network.listRequests('POST /sync/points')).toHaveLength(5);
   });
 
+  it('uploads the last points of a recording that receives no further fix', async () => {
+    const { phone, device, server, projectId } = await createPhoneWithProject();
+    await phone.user.recorder.start(projectId);
+    await device.emitFixes([{ lat: 43.57 }, { lat: 43.571 }]);
+    await device.advanceTime(120_000);
+    expect(server.listPoints(projectId)).toHaveLength(2);
+  });
+
   it('attempts nothing while offline, except for "Sync now"', async () => {
     const { phone, device, network, projectId } = await createPhoneWithProject();
     await phone.setConnected(false);

@@ -14,6 +14,7 @@ const INTERRUPTION_NOTIFICATION_ID = 'recording-interrupted';
 /** Opens and closes the only session. `Recorder` serializes its asynchronous methods. */
 export class SessionController {
   private session: RecordingSession | null = null;
+  private hasRequestedLaunch = false;
 
   constructor(
     private readonly dependencies: RecorderDependencies,
@@ -56,16 +57,18 @@ export class SessionController {
   /** Reopens the session of a previous process. `applyLocationAccess` starts its watcher. */
   async restoreSession(): Promise<void> {
     if (this.session) return;
-    const { clock, database } = this.dependencies;
+    const { appState, clock, database } = this.dependencies;
     const recording = await findActiveRecording(database);
     if (!recording || this.writer.hasPendingPause(recording.projectId)) return;
     const { projectId, lastActiveTimeMs: startTimeMs } = recording;
     const project = await findProject(database, projectId);
-    if (!project) return this.endSession(projectId, 'paused');
+    if (!project || project.status === 'ended') return this.endSession(projectId, 'paused');
+    // Android cannot start the service in the background, and location is never read without it.
+    if (!appState.isForeground()) return this.requestAppLaunch(project);
 
     await this.openSession(project);
     const endTimeMs = clock.getTimeMs();
-    const hasGap = project.status !== 'ended' && endTimeMs - startTimeMs > GAP_THRESHOLD_MS;
+    const hasGap = endTimeMs - startTimeMs > GAP_THRESHOLD_MS;
     const gapNotice = hasGap ? { projectId, startTimeMs, endTimeMs } : null;
     this.stateStore.updateState({ projectId, gapNotice });
   }
@@ -109,13 +112,23 @@ export class SessionController {
     return this.session;
   }
 
+  private async requestAppLaunch(project: Project): Promise<void> {
+    if (this.hasRequestedLaunch) return;
+    this.hasRequestedLaunch = true;
+    await this.displayInterruption(project, 'process_killed');
+  }
+
   private async interruptSession(project: Project, cause: InterruptionCause): Promise<void> {
-    const { notifications, t } = this.dependencies;
     try {
       await this.endSession(project.id, 'paused');
     } finally {
-      const content = createAlertNotification(t, project.name, `interrupted.${cause}`);
-      await notifications.displayNotification(INTERRUPTION_NOTIFICATION_ID, content);
+      await this.displayInterruption(project, cause);
     }
+  }
+
+  private displayInterruption(project: Project, cause: InterruptionCause): Promise<void> {
+    const { notifications, t } = this.dependencies;
+    const content = createAlertNotification(t, project.name, `interrupted.${cause}`);
+    return notifications.displayNotification(INTERRUPTION_NOTIFICATION_ID, content);
   }
 }

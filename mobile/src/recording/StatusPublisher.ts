@@ -44,7 +44,10 @@ export class StatusPublisher {
 
   private async updateWarnings(session: RecordingSession | null): Promise<void> {
     const stall = session?.stallDetector.getStall(this.writer.isFailing()) ?? null;
-    this.stateStore.updateState({ stall });
+    // A location problem already explains the missing points.
+    this.stateStore.updateState({
+      stall: this.stateStore.getState().locationProblem ? null : stall,
+    });
     this.stateStore.updateState({ storageLevel: await this.getStorageLevel() });
   }
 

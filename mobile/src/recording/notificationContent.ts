@@ -3,7 +3,7 @@ import type { Clock, NotificationContent, RecordingNotification } from '../devic
 import { getLocalTime } from '../track/localTime';
 import type { RecorderState } from './recorderState';
 
-export type InterruptionCause = 'ended' | 'deleted' | 'permission_revoked';
+export type InterruptionCause = 'ended' | 'deleted' | 'permission_revoked' | 'process_killed';
 export type ReminderKind = 'paused' | 'overdue';
 
 function getStatusText(t: TFunction, clock: Clock, state: RecorderState): string {

@@ -13,6 +13,7 @@ export const ko = {
   statusWithLastFix: '{{status}} (마지막 기록 {{time}})',
   interrupted: {
     ended: '다른 휴대폰에서 프로젝트가 종료되어 기록을 멈췄습니다',
+    process_killed: '앱이 종료되어 기록이 멈췄습니다. 앱을 열면 이어서 기록합니다',
     deleted: '프로젝트가 삭제되어 기록을 멈췄습니다',
     permission_revoked: '위치 권한이 바뀌어 기록을 일시정지했습니다. 앱을 열어 확인해 주세요',
   },
@@ -38,6 +39,7 @@ export const mn: typeof ko = {
   statusWithLastFix: '{{status}} (сүүлд бичсэн: {{time}})',
   interrupted: {
     ended: 'Төслийг өөр утаснаас дуусгасан тул бичлэг зогслоо',
+    process_killed: 'Апп хаагдсан тул бичлэг зогссон. Аппаа нээвэл үргэлжлүүлэн бичнэ',
     deleted: 'Төсөл устгагдсан тул бичлэг зогслоо',
     permission_revoked:
       'Байршлын зөвшөөрөл өөрчлөгдсөн тул бичлэг түр зогслоо. Аппаа нээж шалгана уу',

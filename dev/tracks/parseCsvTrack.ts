@@ -18,6 +18,17 @@ function parseHeader(header: string[]): string[] {
       `the header ${JSON.stringify(header.join())} lacks ${missingFields.join(', ')}; expected ${FIX_FIELDS.join()}`,
     );
   }
+  // Ignoring a column such as `accuracy` or `speedKmh` would silently change the filter's result.
+  for (const field of FIX_FIELDS.filter(name => !columns.includes(name))) {
+    const quantity = field.replace(/[A-Z].*/, '');
+    const similarName = header.find(name => normalizeColumnName(name).startsWith(quantity));
+    if (similarName !== undefined) {
+      throw new TrackFormatError(
+        1,
+        `the unit of column "${similarName}" is unknown; expected ${field}`,
+      );
+    }
+  }
   return columns;
 }
 
@@ -31,6 +42,7 @@ export function parseCsvTrack(text: string): LocationFix[] {
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
+    trim: true,
     on_record: (record, { lines }) => parseFixFields(lines, field => record[field]),
   });
 }

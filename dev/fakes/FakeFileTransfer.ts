@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type {
   FileTransfer,
   TransferRequest,
@@ -8,6 +9,22 @@ import type { FakeFileSystem } from './FakeFileSystem';
 import type { FakeNetwork } from './FakeNetwork';
 import type { FakeProcess } from './FakeProcess';
 
+/** Node's `FormData` is unavailable under `--jitless`, which the benchmarks use. */
+function encodeMultipart(request: UploadRequest, fileBytes: Uint8Array, boundary: string): Buffer {
+  const partHeader = `--${boundary}\r\nContent-Disposition: form-data; name=`;
+  const parts = [
+    ...Object.entries(request.fields).map(
+      ([name, value]) => `${partHeader}"${name}"\r\n\r\n${value}\r\n`,
+    ),
+    `${partHeader}"file"; filename="file"\r\nContent-Type: ${request.mimeType}\r\n\r\n`,
+  ];
+  return Buffer.concat([
+    Buffer.from(parts.join('')),
+    fileBytes,
+    Buffer.from(`\r\n--${boundary}--\r\n`),
+  ]);
+}
+
 /** Belongs to one process, so a download that outlives a kill writes nothing. */
 export class FakeFileTransfer implements FileTransfer {
   constructor(
@@ -17,17 +34,14 @@ export class FakeFileTransfer implements FileTransfer {
   ) {}
 
   async uploadFile(request: UploadRequest): Promise<TransferResponse> {
-    const bytes = Buffer.from(this.fileSystem.readBytes(request.filePath));
-    const form = new FormData();
-    for (const [name, value] of Object.entries(request.fields)) form.append(name, value);
-    form.append('file', new Blob([bytes], { type: request.mimeType }), 'file');
-    const encodedForm = new Response(form);
-    const body = Buffer.from(await encodedForm.arrayBuffer());
+    const bytes = this.fileSystem.readBytes(request.filePath);
+    const boundary = randomUUID();
+    const body = encodeMultipart(request, bytes, boundary);
     request.onProgress?.(Math.floor(bytes.length / 2));
     const response = await this.network.sendRequest({
       ...request,
       method: 'POST',
-      headers: { ...request.headers, ...Object.fromEntries(encodedForm.headers) },
+      headers: { ...request.headers, 'Content-Type': `multipart/form-data; boundary=${boundary}` },
       body,
       bodyText: JSON.stringify(request.fields),
     });

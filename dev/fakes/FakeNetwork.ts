@@ -129,13 +129,20 @@ export class FakeNetwork {
 
   private waitFor<Result>(condition: Promise<Result>, request: NetworkRequest): Promise<Result> {
     const { signal, timeoutMs } = request;
+    let stopWatching: () => void;
     const failure = new Promise<never>((_resolve, reject) => {
-      signal?.addEventListener('abort', () => reject(new Error('The request was aborted')));
-      this.clock.scheduleTimeout(
-        () => reject(new Error(`The request exceeded timeoutMs ${timeoutMs}`)),
-        timeoutMs,
-      );
+      const failRequest = (): void =>
+        reject(new Error(`The request was aborted or exceeded timeoutMs ${timeoutMs}`));
+      const cancelTimer = this.clock.scheduleTimeout(failRequest, timeoutMs);
+      signal?.addEventListener('abort', failRequest);
+      if (signal?.aborted) failRequest();
+      stopWatching = () => {
+        cancelTimer();
+        signal?.removeEventListener('abort', failRequest);
+      };
     });
-    return this.activity.suspendOperation(Promise.race([condition, failure]));
+    return this.activity.suspendOperation(
+      Promise.race([condition, failure]).finally(() => stopWatching()),
+    );
   }
 }

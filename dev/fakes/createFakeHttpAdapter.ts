@@ -1,22 +1,23 @@
 import axios, { type AxiosAdapter } from 'axios';
+import { gzipSync } from 'node:zlib';
 import { createGzipAdapter } from './createGzipAdapter';
 import type { FakeNetwork } from './FakeNetwork';
 
 /** Resolves for every status, as the app's `validateStatus: null` requests. */
 export function createFakeHttpAdapter(network: FakeNetwork): AxiosAdapter {
-  return config =>
-    createGzipAdapter(async compressedConfig => {
-      const body = compressedConfig.data as string | ArrayBuffer | undefined;
-      const response = await network.sendRequest({
+  return config => {
+    const sendEncodedBody: AxiosAdapter = async ({ data }) => {
+      const { status, headers, body } = await network.sendRequest({
         method: config.method?.toUpperCase() ?? 'GET',
         url: axios.getUri(config),
         headers: config.headers.toJSON(true),
-        body: typeof body === 'object' ? Buffer.from(body) : body,
+        body: data as string | Buffer | undefined,
         bodyText: config.data as string | undefined,
         timeoutMs: config.timeout || Infinity,
         signal: config.signal as AbortSignal | undefined,
       });
-      const { status, headers } = response;
-      return { status, statusText: '', headers, data: response.body.toString(), config };
-    })(config);
+      return { status, statusText: '', headers, data: body.toString(), config };
+    };
+    return createGzipAdapter(sendEncodedBody, gzipSync)(config);
+  };
 }

@@ -31,6 +31,8 @@ export interface SessionOptions {
   settings: DeviceSettings;
   t: TFunction;
   getLocale: () => Locale;
+  /** Resolves when the listeners of `change` have paused the recording after a sign-out. */
+  waitUntilSettled?: () => Promise<void>;
 }
 
 /** Holds who is signed in. Only `restore` rejects, when the device settings cannot be read. */
@@ -137,12 +139,17 @@ export class Session {
     this.setState({ status: 'signed_in', user });
   }
 
-  /** The state changes before any write, so that location stops even if storage is full. */
+  /**
+   * The state changes first, so location stops even if storage is full. The stored session is
+   * cleared last, so a kill cannot leave a recording that the next sign-in would resume.
+   */
   private async endSession({ isExpired }: { isExpired: boolean }): Promise<void> {
     this.credentials?.close();
     this.credentials = null;
     this.setState(createSignedOutState(isExpired ? 'session_expired' : null));
-    await this.storage.clearSession({ isExpired }).catch(this.reportUnexpectedError);
+    await this.storage
+      .clearSession({ isExpired }, this.options.waitUntilSettled?.())
+      .catch(this.reportUnexpectedError);
   }
 
   private async forceSignOut(): Promise<void> {

@@ -62,8 +62,13 @@ export class SessionStorage {
     );
   }
 
-  clearSession({ isExpired }: Pick<StoredSession, 'isExpired'>): Promise<void> {
+  /** Waits for `precondition` while it holds the mutex, so it cannot clear a later sign-in. */
+  clearSession(
+    { isExpired }: Pick<StoredSession, 'isExpired'>,
+    precondition?: Promise<void>,
+  ): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      await precondition;
       try {
         await this.writeSession({ user: null, isExpired });
       } catch (error) {

@@ -24,8 +24,14 @@ export async function createAppServices(
   const device = filterCrashReports(deviceServices);
   const database = await openDatabase(device.sqlite, 'device.sqlite', DEVICE_MIGRATIONS);
   const settings = new DeviceSettings(database);
-  const session = new Session({ device, settings, t: i18n.t, getLocale: () => getLocale(i18n) });
-  const userScopes = new UserScopeManager({ device, i18n, session });
+  const session = new Session({
+    device,
+    settings,
+    t: i18n.t,
+    getLocale: () => getLocale(i18n),
+    waitUntilSettled: () => userScopes.waitUntilSettled(),
+  });
+  const userScopes: UserScopeManager = new UserScopeManager({ device, i18n, session });
 
   const app: LaunchedApp = {
     device,

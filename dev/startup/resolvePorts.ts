@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { type DevSettings, LOOPBACK_HOST, StartupError } from './devSettings';
 
-async function resolvePort(port: number, variableName: string): Promise<number> {
+export async function resolvePort(port: number, variableName: string): Promise<number> {
   const server = createServer().listen(port, LOOPBACK_HOST);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(

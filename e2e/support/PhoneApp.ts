@@ -6,6 +6,8 @@ import type { Login } from '../../dev/fakes/submitSignInForm';
 import { createI18n, getLocale } from '../../mobile/src/i18n/createI18n';
 import { ControlPanel } from './ControlPanel';
 
+const FIX_ACCURACY_PATTERN = /^±\d+/;
+
 type InputFiles = Parameters<FileChooser['setFiles']>[0];
 
 /** Page object of the app. `t` is Korean until a test calls `i18n.changeLanguage`. */
@@ -118,7 +120,7 @@ export class PhoneApp {
     await this.createProject(name);
     await this.openProject(name);
     await this.getButton(this.t('projectDetail.controls.start')).click();
-    await this.getText(/^±\d+/).waitFor();
+    await this.getButton(this.t('projectDetail.controls.pause')).waitFor();
   }
 
   async stopRecording(): Promise<void> {
@@ -133,6 +135,7 @@ export class PhoneApp {
     memo: string,
     { photos, isPlacedOnMap }: { photos?: InputFiles; isPlacedOnMap?: boolean } = {},
   ): Promise<void> {
+    if (!isPlacedOnMap) await this.getText(FIX_ACCURACY_PATTERN).waitFor();
     await this.getButton(this.t('pins.addPin')).click();
     await this.getRadio(getCategoryLabel(categoryId, getLocale(this.i18n))).click();
     if (isPlacedOnMap) await this.map.click();
@@ -165,6 +168,15 @@ export class PhoneApp {
   async waitUntilSynced(): Promise<void> {
     await this.openHomeTab('settings');
     await this.getText(this.t('settings.sync.upToDate')).waitFor({ timeout: 0 });
+  }
+
+  /** Presses "Sync now" in Settings and waits for the end of that cycle. */
+  async syncNow(): Promise<void> {
+    await this.openHomeTab('settings');
+    const pullPromise = this.page.waitForResponse(/:\d+\/projects$/);
+    await this.getButton(this.t('settings.sync.syncNow')).click();
+    await pullPromise;
+    await this.waitUntilSynced();
   }
 
   async saveScreenshot(path: string): Promise<void> {

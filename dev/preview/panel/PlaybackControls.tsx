@@ -97,7 +97,8 @@ export function PlaybackControls(): ReactElement {
         }}
       />
       <p className="hint">
-        Load a file before recording: the phone and its clock jump to the first fix.
+        Load a file before recording. The app then receives only its fixes, and the clock follows
+        their timestamps.
       </p>
       {errorMessage && <p role="alert">{errorMessage}</p>}
     </>

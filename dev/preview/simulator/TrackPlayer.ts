@@ -16,7 +16,7 @@ export interface PlaybackState {
 
 /**
  * Moves the phone along a track. Fixes keep their intervals and are stamped with the device clock,
- * which advances with them. A phone that is not moving reports its position once a second.
+ * which advances with them.
  */
 export class TrackPlayer {
   readonly playback = new ObservableState<PlaybackState>({
@@ -26,6 +26,7 @@ export class TrackPlayer {
   });
   /** Device time minus track time. */
   private trackOffsetMs = 0;
+  private isRecordedTrack = false;
   private lastFixMonotonicMs = -Infinity;
 
   constructor(
@@ -34,16 +35,18 @@ export class TrackPlayer {
     private readonly onFix: (fix: LocationFix) => void,
   ) {}
 
+  /** The track starts at the device time. Outside playback, the phone reports a fix every second. */
   loadTrack(fixes: readonly LocationFix[]): void {
+    this.isRecordedTrack = false;
     this.playback.updateState({ fixes, playedCount: 0, isPlaying: false });
   }
 
-  /** Also moves the phone and its clock to the first fix, so the track keeps its own dates. */
+  /** The app receives exactly these fixes, with their own timestamps; the clock is set to them. */
   loadRecordedTrack(fixes: readonly LocationFix[]): void {
     const [firstFix] = fixes;
     if (!firstFix) throw new Error('The track contains no fixes');
     this.loadTrack(fixes);
-    this.settings.updateState({ position: { lat: firstFix.lat, lng: firstFix.lng } });
+    this.isRecordedTrack = true;
     this.clock.setTime(firstFix.timeMs);
   }
 
@@ -51,10 +54,12 @@ export class TrackPlayer {
     const { fixes, playedCount } = this.playback.getState();
     const nextFix = fixes[playedCount];
     if (!nextFix) return;
-    // The delay keeps the step from the last stationary fix below the app's speed limit.
-    const intervalMs = nextFix.timeMs - (fixes[playedCount - 1] ?? nextFix).timeMs;
-    const delayMs = Math.max(intervalMs, STATIONARY_FIX_INTERVAL_MS);
-    this.trackOffsetMs = this.clock.getTimeMs() + delayMs - nextFix.timeMs;
+    if (this.isRecordedTrack) {
+      this.clock.setTime(nextFix.timeMs);
+      this.trackOffsetMs = 0;
+    } else {
+      this.trackOffsetMs = this.clock.getTimeMs() + STATIONARY_FIX_INTERVAL_MS - nextFix.timeMs;
+    }
     this.playback.updateState({ isPlaying: true });
   }
 
@@ -69,7 +74,7 @@ export class TrackPlayer {
     const fixAgeMs = this.clock.getMonotonicTimeMs() - this.lastFixMonotonicMs;
     if (this.playback.getState().isPlaying) {
       this.playUntil(timeMs + Math.round(elapsedMs * (playbackSpeed - 1)));
-    } else if (fixAgeMs >= STATIONARY_FIX_INTERVAL_MS) {
+    } else if (!this.isRecordedTrack && fixAgeMs >= STATIONARY_FIX_INTERVAL_MS) {
       this.emitFix({ ...position, ...STATIONARY_READING, timeMs });
     }
   }

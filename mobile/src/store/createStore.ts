@@ -17,6 +17,11 @@ export function createStore(services: UserServices, user: User): AppStore {
     reducer: rootReducer,
     preloadedState: { session: { user } },
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }).concat(baseApi.middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // In a debug build, both checks traverse every cached row on each progress update.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
   });
 }

@@ -6,6 +6,7 @@ import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceSer
 import { createApp, type Application } from '../../src/app/createApp';
 import type { LaunchedApp } from '../../src/app/createAppServices';
 import type { DeviceServices } from '../../src/device';
+import { baseApi } from '../../src/store/baseApi';
 import { TestPhone } from '../TestPhone';
 import { FAKE_VIEWS } from './fakeViews';
 
@@ -55,6 +56,8 @@ export class ScreenPhone extends TestPhone {
   unmount() {
     this.unmountTree?.();
     this.unmountTree = null;
+    // Clears the cache's expiry timers, which would keep Jest running.
+    this.launchResult?.userScopes.getUserScope()?.store.dispatch(baseApi.util.resetApiState());
   }
 
   /** Runs `action` in `act`, then waits until the services are idle and React stops committing. */

@@ -2,6 +2,10 @@ import type { TestPhoneOptions } from '../createTestPhone';
 import { createTestDevice, startTestServer } from '../testResources';
 import { ScreenPhone } from './ScreenPhone';
 
+const phones: ScreenPhone[] = [];
+
+afterEach(() => phones.splice(0).forEach(phone => phone.unmount()));
+
 export interface ScreenPhoneOptions extends TestPhoneOptions {
   isSignedIn?: boolean;
 }
@@ -15,6 +19,7 @@ export async function createScreenPhone({
   const server = options.server ?? (await startTestServer());
   const account = options.account ?? server.accounts.createAccount({ role });
   const phone = new ScreenPhone(createTestDevice({ ...options, apiUrl: server.url }));
+  phones.push(phone);
   await phone.restart();
   if (isSignedIn) await phone.signIn(account);
   return Object.assign(phone, { server, account });

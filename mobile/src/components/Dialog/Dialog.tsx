@@ -43,12 +43,7 @@ export function Dialog<Value>({
       {actions.map(({ value, ...buttonProps }) => (
         <Button key={buttonProps.label} {...buttonProps} onPress={() => onClose(value)} />
       ))}
-      <Button
-        variant="plain"
-        isCompact
-        label={cancelLabel ?? t('common.cancel')}
-        onPress={dismissDialog}
-      />
+      <Button variant="neutral" label={cancelLabel ?? t('common.cancel')} onPress={dismissDialog} />
     </Overlay>
   );
 }

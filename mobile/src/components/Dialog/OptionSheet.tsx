@@ -67,7 +67,7 @@ export function OptionSheet<Value>({
         {title}
       </AppText>
       <FlatList data={options} renderItem={renderOption} style={styles.list} />
-      <Button variant="tonal" isCompact label={t('common.cancel')} onPress={dismissSheet} />
+      <Button variant="neutral" label={t('common.cancel')} onPress={dismissSheet} />
     </Overlay>
   );
 }

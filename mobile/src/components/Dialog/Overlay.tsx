@@ -1,5 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MOTION_DURATIONS_MS, RADII, SPACING } from '../../theme';
@@ -23,6 +30,10 @@ export interface OverlayProps {
 export function Overlay({ label, alignment, onDismiss, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -9,6 +9,7 @@ import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 export interface TabBarProps extends BottomTabBarProps {
   /** By route name. Each label is the `title` option of its screen. */
@@ -40,6 +41,7 @@ export function TabBar({
         styles.container,
         { paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.md) },
       ]}>
+      <TabBarBackdrop />
       {accessory}
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name }, index) => {
@@ -74,11 +76,11 @@ export function TabBar({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
     bottom: 0,
+    paddingHorizontal: SPACING.lg,
     gap: SPACING.sm,
-    pointerEvents: 'box-none',
   },
   bar: {
     flexDirection: 'row',

@@ -22,9 +22,9 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.base,
+        pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
     />
   );

@@ -42,7 +42,7 @@ export const ko = {
 };
 
 export const mn: typeof ko = {
-  title: 'Аяллын тойм',
+  title: 'Аяллын хураангуй',
   totalDistance: 'Нийт явсан зай',
   gapDistance: 'Үүнээс {{distance}} нь бичигдээгүй',
   startTime: 'Эхэлсэн',
@@ -59,7 +59,7 @@ export const mn: typeof ko = {
   showOnMap: '{{day}}, {{distance}}, газрын зурагт харах',
   empty: {
     title: 'Одоогоор бичлэг алга',
-    message: 'Маршрут бичих эсвэл тэмдэглэгээ нэмэхэд өдөр бүрийн тойм энд харагдана.',
+    message: 'Маршрут бичих эсвэл тэмдэглэгээ нэмэхэд өдөр бүрийн хураангуй энд харагдана.',
   },
   export: {
     title: 'Экспортлох',

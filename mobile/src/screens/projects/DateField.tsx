@@ -2,14 +2,14 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDeviceServices } from '../../hooks/useServices';
-import { RADII, SPACING } from '../../theme';
+import { createThemedStyles, RADII, SPACING } from '../../theme';
 
 export interface DateFieldProps {
   label: string;
@@ -31,6 +31,7 @@ export function DateField({
   const { t } = useTranslation();
   const { formatDate, locale } = useFormatters();
   const { DatePicker } = useDeviceServices();
+  const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker(): void {
@@ -49,8 +50,8 @@ export function DateField({
         aria-label={`${label}, ${formatDate(value)}`}
         disabled={isDisabled}
         onPress={openPicker}
-        style={styles.input}>
-        <AppText>{formatDate(value)}</AppText>
+        style={[styles.input, isDisabled && styles.locked]}>
+        <AppText color={isDisabled ? 'textSecondary' : 'textPrimary'}>{formatDate(value)}</AppText>
         <Icon icon={isDisabled ? Lock : Calendar} color="textSecondary" size={20} />
       </Touchable>
       {isPickerOpen && (
@@ -69,7 +70,7 @@ export function DateField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     minHeight: 52,
     flexDirection: 'row',
@@ -78,4 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.md,
   },
-});
+  // A locked date is still information, so it keeps its contrast.
+  locked: { opacity: 1, backgroundColor: colors.background },
+}));

@@ -10,6 +10,7 @@ import { FAB_CLEARANCE } from '../../components/FAB';
 import { LoadingState } from '../../components/LoadingState';
 import type { ProjectListItem } from '../../database/projectRepository';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import { useAppSelector } from '../../store/hooks';
 import { useListProjectsQuery } from '../../store/projectApi';
 import { SPACING } from '../../theme';
@@ -33,6 +34,7 @@ export function ProjectList({ status, onCreate, onClearFilter }: ProjectListProp
   const listRef = useRef<FlashListRef<ProjectListItem>>(null);
   const paddingBottom = useBottomInset() + FAB_CLEARANCE;
   const isRestoring = useAppSelector(({ sync }) => sync.isSyncing && sync.lastSyncedAt === null);
+  const [syncNow, isRefreshing] = useSyncNow();
   // One query reads all loaded pages, so a concurrent write cannot repeat or skip a row.
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: projects, error, refetch } = useListProjectsQuery({ status, limit });
@@ -71,6 +73,8 @@ export function ProjectList({ status, onCreate, onClearFilter }: ProjectListProp
       renderItem={renderProject}
       ListHeaderComponent={ActiveRecordingNotices}
       keyExtractor={project => project.id}
+      refreshing={isRefreshing}
+      onRefresh={syncNow}
       onEndReached={() => {
         if (projects.length === limit) setLimit(limit + PAGE_SIZE);
       }}

@@ -69,7 +69,7 @@ function ProjectBar(props: ProjectBarProps): ReactElement | null {
   );
   if (!project) return null;
   return (
-    <Row style={styles.bar}>
+    <Row style={[styles.bar, isRecording ? styles.recording : styles.paused]}>
       <Touchable onPress={openProject} style={styles.summary}>
         <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
           {project.name}
@@ -79,7 +79,7 @@ function ProjectBar(props: ProjectBarProps): ReactElement | null {
       {isRecording ? (
         <IconButton
           icon={Pause}
-          variant="tonal"
+          variant="primary"
           label={t('projects.recordingBar.pause')}
           onPress={pauseRecording}
         />
@@ -112,8 +112,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   bar: {
     padding: 6,
     borderRadius: RADII.map,
-    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  recording: { backgroundColor: colors.primaryContainer },
+  paused: { backgroundColor: colors.warningContainer },
   summary: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: SPACING.lg },
 }));

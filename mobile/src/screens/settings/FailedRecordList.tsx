@@ -38,7 +38,7 @@ export const FailedRecordList = memo(function FailedRecordList(): ReactElement {
         ))}
       {nextPageSize > 0 && (
         <Button
-          variant="plain"
+          variant="neutral"
           isCompact
           label={t('settings.sync.showMoreFailures', { count: nextPageSize })}
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}

@@ -15,8 +15,8 @@ import { configureSecurity } from './security/configure-security';
 // A 20 MiB upload takes 11 minutes at 256 kbit/s, and Node's default request timeout is 5.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 3 * 60_000;
-// Longer than the 60 s for which common proxies keep an idle upstream connection.
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+// Longer than the 2 minutes between the sync cycles of a recording phone.
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 
 /** Migrates the database and returns an application that is neither initialized nor listening. */
 export async function createApplication(

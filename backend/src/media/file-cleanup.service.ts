@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Injectable } from '@nestjs/common';
+import { chunk } from 'es-toolkit';
 import { PeriodicTask } from '../common/periodic-task';
 import { DatabaseService } from '../database/database.service';
 import { listFilesOlderThan } from './file-system';
@@ -8,11 +9,15 @@ import { MediaFilesRepository } from './media-files.repository';
 import { MediaStorageService, type Upload } from './media-storage.service';
 
 // Longer than the socket and transaction timeouts, so no request still uses a file of this age.
-export const ORPHAN_AGE_MS = 15 * 60_000;
+const ORPHAN_AGE_MS = 15 * 60_000;
+const REMOVAL_CONCURRENCY = 32;
 const MARKER_NAME_PATTERN = /^projects%2F[\w-]+%2F\w+$/;
 
 @Injectable()
 export class FileCleanupService extends PeriodicTask {
+  private lastPass = Promise.resolve();
+  private isPassScheduled = false;
+
   constructor(
     private readonly database: DatabaseService,
     private readonly storage: MediaStorageService,
@@ -26,18 +31,19 @@ export class FileCleanupService extends PeriodicTask {
     await this.removeOrphanedFiles(Date.now() - ORPHAN_AGE_MS);
   }
 
-  /** Never rejects: the deletion has committed, and the periodic task retries what stays queued. */
-  async deletePendingFiles(): Promise<void> {
-    await this.logFailure(async () => {
-      const removedPaths: string[] = [];
-      for (const filePath of await this.files.listPendingDeletions(this.database)) {
-        await this.logFailure(async () => {
-          await this.storage.removePath(filePath);
-          removedPaths.push(filePath);
-        });
-      }
-      if (removedPaths.length > 0) await this.files.completeDeletions(this.database, removedPaths);
-    });
+  /**
+   * Never rejects: the deletion has committed, and the periodic task retries what stays queued.
+   * Concurrent callers share the next pass over the queue, so each file is removed once.
+   */
+  deletePendingFiles(): Promise<void> {
+    if (!this.isPassScheduled) {
+      this.isPassScheduled = true;
+      this.lastPass = this.lastPass.then(() => {
+        this.isPassScheduled = false;
+        return this.logFailure(() => this.processQueue());
+      });
+    }
+    return this.lastPass;
   }
 
   /**
@@ -67,6 +73,19 @@ export class FileCleanupService extends PeriodicTask {
         await this.storage.removePath(filePath);
       }
       await this.storage.removeMarker(filePath);
+    }
+  }
+
+  private async processQueue(): Promise<void> {
+    const filePaths = await this.files.listPendingDeletions(this.database);
+    for (const batch of chunk(filePaths, REMOVAL_CONCURRENCY)) {
+      const removedPaths: string[] = [];
+      const removePath = async (filePath: string): Promise<void> => {
+        await this.storage.removePath(filePath);
+        removedPaths.push(filePath);
+      };
+      await Promise.all(batch.map(filePath => this.logFailure(() => removePath(filePath))));
+      await this.files.completeDeletions(this.database, removedPaths);
     }
   }
 

@@ -1,4 +1,4 @@
-import { Body, Get, HttpCode, HttpStatus, Param, Post, Query } from '@nestjs/common';
+import { Body, Get, Header, HttpCode, HttpStatus, Param, Post, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import type { User } from '@ovoo/core';
 import { CurrentUser } from '../auth/auth.decorators';
@@ -28,13 +28,14 @@ export class PointsController {
   }
 
   @Get('projects/:id/points')
+  @Header('Content-Type', 'application/json')
   @ApiOperation({ summary: "Get a page of a project's track points, in id order" })
   @ApiOkResponse({ type: PointPageDto })
   getPointPage(
     @CurrentUser() user: User,
     @Param() path: ProjectPathDto,
     @Query() query: PointPageQueryDto,
-  ): Promise<PointPageDto> {
-    return this.points.getPointPage(user.id, path.id, query.cursor || null);
+  ): Promise<string> {
+    return this.points.getPageJson(user.id, path.id, query.cursor || null);
   }
 }

@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { TrackPoint } from '@ovoo/core';
+import { POINT_PAGE_SIZE, type TrackPoint } from '@ovoo/core';
 import { uniq } from 'es-toolkit';
+import type { DatabaseService } from '../database/database.service';
 import type { SqlExecutor } from '../database/sql-executor';
+import { queryInIndexOrder } from './query-in-index-order';
 
 /** In the order of the `unnest` parameters of INSERT_POINTS. */
 const POINT_FIELDS = [
@@ -50,6 +52,30 @@ const INSERT_POINTS = {
     SELECT (SELECT count(*) FROM inserted) AS "insertedCount" FROM authorized`,
 };
 
+const PAGE_SOURCE = `
+  FROM track_points WHERE project_id = $1 AND ($2::uuid IS NULL OR id > $2) ORDER BY id`;
+
+// PostgreSQL writes the JSON, which keeps 5,000 rows a request off the event loop. No value is
+// text, so none needs escaping.
+const SELECT_PAGE = `
+  SELECT
+    string_agg(concat(
+      '{"id":"', id, '","projectId":"', project_id, '","lat":', lat, ',"lng":', lng,
+      ',"accuracyM":', accuracy_m,
+      ',"altitudeM":', coalesce(altitude_m::text, 'null'),
+      ',"speedMps":', coalesce(speed_mps::text, 'null'),
+      ',"recordedAt":"', to_char(recorded_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      '","localDate":"', local_date, '"}'), ',') AS points,
+    (SELECT (array_agg(id))[1]
+     FROM (SELECT id ${PAGE_SOURCE} OFFSET ${POINT_PAGE_SIZE - 1} LIMIT 2) AS page_boundary
+     HAVING count(*) = 2) AS "nextCursor"
+  FROM (SELECT * ${PAGE_SOURCE} LIMIT ${POINT_PAGE_SIZE}) AS page`;
+
+/** For ids, dates, numbers and null, a JSON array differs from an array literal only in its brackets. */
+function formatArrayLiteral(values: unknown[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 @Injectable()
 export class PointsRepository {
   /**
@@ -64,24 +90,23 @@ export class PointsRepository {
     const row = await sql.queryRow<{ insertedCount: number }>(INSERT_POINTS, [
       ownerId,
       uniq(points.map(point => point.projectId)),
-      ...POINT_FIELDS.map(field => points.map(point => point[field])),
+      ...POINT_FIELDS.map(field => formatArrayLiteral(points.map(point => point[field]))),
     ]);
     return row?.insertedCount ?? null;
   }
 
-  listPoints(
-    sql: SqlExecutor,
+  /** Returns a `PointPage` as JSON text. */
+  async getPageJson(
+    database: DatabaseService,
     projectId: string,
     afterId: string | null,
-    limit: number,
-  ): Promise<TrackPoint[]> {
-    return sql.queryRows(
-      `SELECT id, project_id AS "projectId", lat, lng, accuracy_m AS "accuracyM",
-         altitude_m AS "altitudeM", speed_mps AS "speedMps",
-         recorded_at AS "recordedAt", local_date AS "localDate"
-       FROM track_points WHERE project_id = $1 AND ($2::uuid IS NULL OR id > $2)
-       ORDER BY id LIMIT $3`,
-      [projectId, afterId, limit],
+  ): Promise<string> {
+    const values = [projectId, afterId];
+    const [page] = await queryInIndexOrder<{ points: string; nextCursor: string | null }>(
+      database,
+      SELECT_PAGE,
+      values,
     );
+    return `{"points":[${page?.points ?? ''}],"nextCursor":${JSON.stringify(page?.nextCursor)}}`;
   }
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { POINT_PAGE_SIZE, type PointPage, type TrackPoint } from '@ovoo/core';
+import type { TrackPoint } from '@ovoo/core';
 import { sortBy } from 'es-toolkit';
 import { assertOwnership } from '../common/record-access';
 import { DatabaseService } from '../database/database.service';
@@ -38,16 +38,8 @@ export class PointsService {
     return this.syncPoints(ownerId, points);
   }
 
-  async getPointPage(userId: string, projectId: string, cursor: string | null): Promise<PointPage> {
+  async getPageJson(userId: string, projectId: string, cursor: string | null): Promise<string> {
     await this.access.getOwnedProject(this.database, userId, projectId);
-    const rows = await this.points.listPoints(
-      this.database,
-      projectId,
-      cursor,
-      POINT_PAGE_SIZE + 1,
-    );
-    const points = rows.slice(0, POINT_PAGE_SIZE);
-    const hasNextPage = rows.length > points.length;
-    return { points, nextCursor: hasNextPage ? (points.at(-1)?.id ?? null) : null };
+    return this.points.getPageJson(this.database, projectId, cursor);
   }
 }

@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { RouteLength, TimedPosition } from '@ovoo/core';
+import type { DatabaseService } from '../database/database.service';
 import type { SqlExecutor } from '../database/sql-executor';
+import { queryInIndexOrder } from './query-in-index-order';
 
 export interface DayLength extends RouteLength {
   projectId: string;
@@ -43,12 +45,13 @@ export class RouteDaysRepository {
 
   /** The result starts with the point `fromId`. */
   listPositions(
-    sql: SqlExecutor,
+    database: DatabaseService,
     day: RouteDay,
     fromId: string,
     limit: number,
   ): Promise<(TimedPosition & { id: string })[]> {
-    return sql.queryRows(
+    return queryInIndexOrder(
+      database,
       `SELECT id, lat, lng, round(date_part('epoch', recorded_at) * 1000) AS "timeMs"
        FROM track_points WHERE project_id = $1 AND id BETWEEN $2 AND $3 AND local_date = $4
        ORDER BY id LIMIT $5`,

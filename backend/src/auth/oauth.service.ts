@@ -28,7 +28,6 @@ export class OAuthService {
       model,
       requirePKCE: true,
       allowEmptyState: true,
-      requireClientAuthentication: { authorization_code: false, refresh_token: false },
     });
   }
 
@@ -53,7 +52,10 @@ export class OAuthService {
 
   async exchangeGrant(headers: IncomingHttpHeaders, body: TokenRequestDto): Promise<TokenResponse> {
     const token = await this.server
-      .token(new Request({ method: 'POST', headers, query: {}, body }), new Response())
+      .token(new Request({ method: 'POST', headers, query: {}, body }), new Response(), {
+        // The app is a public client, so no grant type takes a client secret.
+        requireClientAuthentication: { [body.grant_type]: false },
+      })
       .catch(throwUnwrappedError);
     return (token as IssuedToken).tokenResponse;
   }

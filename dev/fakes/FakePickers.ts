@@ -15,7 +15,7 @@ type ImageSelection = Uint8Array[] | Exclude<ImagePickerResult['status'], 'picke
 /** Like some galleries, it ignores `selectionLimit`. Without a queued selection, it is cancelled. */
 export class FakeImagePicker implements Synchronous<ImagePicker> {
   readonly requests: { source: ImageSource; selectionLimit: number }[] = [];
-  private readonly selections: ImageSelection[] = [];
+  readonly selections: ImageSelection[] = [];
 
   constructor(
     private readonly fileSystem: FakeFileSystem,
@@ -39,7 +39,7 @@ export class FakeImagePicker implements Synchronous<ImagePicker> {
 
 /** Like some providers, it ignores `mimeTypes`. Without a queued selection, it is cancelled. */
 export class FakeDocumentPicker implements Synchronous<DocumentPicker> {
-  private readonly selections: { bytes: Uint8Array; fileName: string | null }[] = [];
+  readonly selections: { bytes: Uint8Array; fileName: string | null }[] = [];
 
   constructor(private readonly fileSystem: FakeFileSystem) {}
 

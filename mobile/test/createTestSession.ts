@@ -17,6 +17,7 @@ export async function launchSession(device: FakeDevice) {
     settings: new DeviceSettings(database),
     t: i18n.t,
     getLocale: () => getLocale(i18n),
+    waitUntilSettled: () => Promise.resolve(),
   });
   await session.restore();
   const createApi = () => createApiClient({ ...services, ...session.getCredentials() });

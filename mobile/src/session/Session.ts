@@ -32,7 +32,7 @@ export interface SessionOptions {
   t: TFunction;
   getLocale: () => Locale;
   /** Resolves when the listeners of `change` have paused the recording after a sign-out. */
-  waitUntilSettled?: () => Promise<void>;
+  waitUntilSettled: () => Promise<void>;
 }
 
 /** Holds who is signed in. Only `restore` rejects, when the device settings cannot be read. */
@@ -148,7 +148,7 @@ export class Session {
     this.credentials = null;
     this.setState(createSignedOutState(isExpired ? 'session_expired' : null));
     await this.storage
-      .clearSession({ isExpired }, this.options.waitUntilSettled?.())
+      .clearSession({ isExpired }, this.options.waitUntilSettled())
       .catch(this.reportUnexpectedError);
   }
 

@@ -65,7 +65,7 @@ export class SessionStorage {
   /** Waits for `precondition` while it holds the mutex, so it cannot clear a later sign-in. */
   clearSession(
     { isExpired }: Pick<StoredSession, 'isExpired'>,
-    precondition?: Promise<void>,
+    precondition: Promise<void>,
   ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await precondition;

@@ -6,7 +6,11 @@ const { parseEnv } = require('node:util');
 
 function findConfigurationError(filePath) {
   if (!fs.existsSync(filePath)) return 'the file does not exist; see mobile/.env.example';
-  const { API_URL = '', MAPBOX_ACCESS_TOKEN = '' } = parseEnv(fs.readFileSync(filePath, 'utf8'));
+  const text = fs.readFileSync(filePath, 'utf8');
+  if (/^[^#\n]*=.*#/m.test(text)) {
+    return 'react-native-config reads a comment after a value as part of that value';
+  }
+  const { API_URL = '', MAPBOX_ACCESS_TOKEN = '' } = parseEnv(text);
   if (!/^https:\/\//i.test(API_URL) || !URL.canParse(API_URL)) {
     return `API_URL must be an https:// URL in a release build; received "${API_URL}"`;
   }

@@ -1,11 +1,17 @@
 import { CircleLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { camelCase, mapKeys } from 'es-toolkit';
 import type { Feature } from 'geojson';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import { memo, type ComponentProps, type ComponentType, type ReactElement } from 'react';
 import type { MapFeaturePress, MapLayer, MapSource } from '../../map';
 import { convertToPosition } from './coordinates';
 
-const LAYER_COMPONENTS = { line: LineLayer, circle: CircleLayer, symbol: SymbolLayer };
+type LayerProps = Pick<ComponentProps<typeof LineLayer>, 'id' | 'filter'> & { style: object };
+
+const LAYER_COMPONENTS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
+  line: LineLayer,
+  circle: CircleLayer,
+  symbol: SymbolLayer,
+};
 
 interface MapboxSourceProps extends MapSource {
   onFeaturePress: (press: MapFeaturePress) => void;
@@ -17,7 +23,7 @@ function renderLayer({ id, type, filter, layout, paint }: MapLayer): ReactElemen
     <Layer
       key={id}
       id={id}
-      filter={filter as ComponentProps<typeof LineLayer>['filter']}
+      filter={filter as LayerProps['filter']}
       style={mapKeys({ ...layout, ...paint }, (_, name) => camelCase(String(name)))}
     />
   );

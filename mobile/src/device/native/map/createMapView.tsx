@@ -19,8 +19,10 @@ export function createMapView(accessToken: string | null): ComponentType<MapView
   setTelemetryEnabled(false);
 
   return function MapboxMapView(props: MapViewProps): ReactElement {
-    const { attributionOffsetPx, draggableMarker } = props;
-    const { handleCameraChange, handleFeaturePress } = useMapEvents(props);
+    const { draggableMarker } = props;
+    // The library rejects a position that has other than two edges.
+    const { bottom, left } = props.attributionOffsetPx;
+    const { handleCameraChange, handleFeaturePress, handleTouchStart } = useMapEvents(props);
     return (
       <MapView
         accessibilityLabel={props.accessibilityLabel}
@@ -31,14 +33,12 @@ export function createMapView(accessToken: string | null): ComponentType<MapView
         pitchEnabled={false}
         compassEnabled={false}
         scaleBarEnabled={false}
-        logoPosition={attributionOffsetPx}
-        attributionPosition={{
-          ...attributionOffsetPx,
-          left: attributionOffsetPx.left + LOGO_WIDTH_PX,
-        }}
+        logoPosition={{ bottom, left }}
+        attributionPosition={{ bottom, left: left + LOGO_WIDTH_PX }}
         // An Android SurfaceView ignores its parent's rounded corners.
         surfaceView={false}
         requestDisallowInterceptTouchEvent
+        onTouchStart={handleTouchStart}
         onCameraChanged={handleCameraChange}
         onPress={({ geometry }) => props.onPress?.(convertToPosition(geometry.coordinates))}>
         <MapboxCamera target={props.cameraTarget} />

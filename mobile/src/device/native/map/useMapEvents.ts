@@ -9,6 +9,7 @@ const CAMERA_IDLE_DELAY_MS = 120;
 interface MapEventHandlers {
   handleCameraChange: (state: MapState) => void;
   handleFeaturePress: (press: MapFeaturePress) => void;
+  handleTouchStart: () => void;
 }
 
 /** Returns handlers with a constant identity that call the latest callbacks of `props`. */
@@ -18,6 +19,12 @@ export function useMapEvents(props: MapViewProps): MapEventHandlers {
     propsRef.current = props;
   });
 
+  // Android does not mark a double tap as a gesture, so any movement after a touch counts as one.
+  const hasTouchSinceTargetRef = useRef(false);
+  useEffect(() => {
+    hasTouchSinceTargetRef.current = false;
+  }, [props.cameraTarget]);
+
   // The library's own idle event also waits for tiles, which can take minutes on a weak signal.
   const [reportIdle] = useState(() =>
     debounce((camera: MapCamera) => propsRef.current.onCameraIdle?.(camera), CAMERA_IDLE_DELAY_MS),
@@ -26,10 +33,15 @@ export function useMapEvents(props: MapViewProps): MapEventHandlers {
 
   const [handlers] = useState<MapEventHandlers>(() => ({
     handleCameraChange({ gestures, properties: { center, zoom } }) {
-      if (gestures.isGestureActive) propsRef.current.onCameraGesture?.();
+      if (gestures.isGestureActive || hasTouchSinceTargetRef.current) {
+        propsRef.current.onCameraGesture?.();
+      }
       reportIdle({ center: convertToPosition(center), zoom });
     },
     handleFeaturePress: press => propsRef.current.onFeaturePress?.(press),
+    handleTouchStart() {
+      hasTouchSinceTargetRef.current = true;
+    },
   }));
   return handlers;
 }

@@ -1,0 +1,4 @@
+import './selectAndroidPlatform';
+import { describeEntryPoint } from './describeEntryPoint';
+
+describeEntryPoint();

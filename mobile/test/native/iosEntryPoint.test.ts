@@ -1,0 +1,3 @@
+import { describeEntryPoint } from './describeEntryPoint';
+
+describeEntryPoint();

@@ -12,7 +12,11 @@ const SELECTED_MARKER_SCALE = 1.35;
 const ICON_SCALE = 1 / ICON_PIXEL_RATIO;
 const IS_CLUSTER = ['has', 'point_count'];
 const PIN_COUNT = ['get', 'point_count'];
-const ICON_LAYOUT = { 'icon-size': ICON_SCALE, 'icon-allow-overlap': true };
+const ICON_LAYOUT = {
+  'icon-size': ICON_SCALE,
+  'icon-allow-overlap': true,
+  'icon-ignore-placement': true,
+};
 
 /** Returns an expression whose value depends on the number of digits in a cluster's pin count. */
 function selectByDigitCount(getValue: (digitCount: number) => unknown): unknown[] {

@@ -76,7 +76,7 @@ export function createEndpointSource(
       {
         ...fixLayer,
         id: 'route-fix-halo',
-        paint: { 'circle-radius': 20, 'circle-color': colors.routeLine, 'circle-opacity': 0.22 },
+        paint: { 'circle-radius': 24, 'circle-color': colors.routeLine, 'circle-opacity': 0.22 },
       },
       fixLayer,
     ],

@@ -16,6 +16,10 @@ export interface ProjectDay {
   isLoading: boolean;
 }
 
+export interface ProjectDayProps {
+  projectDay: ProjectDay;
+}
+
 /** Resolves the day filter. A requested date that has no data selects all days. */
 export function useProjectDay({
   projectId,

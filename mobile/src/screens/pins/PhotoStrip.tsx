@@ -23,15 +23,31 @@ interface PhotoStripProps {
   isAdding: boolean;
   onAdd: (source: ImageSource) => void;
   onRemove: (photoId: string) => void;
+  onNewPhotoLayout: () => void;
 }
 
-export function PhotoStrip({ photos, isAdding, onAdd, onRemove }: PhotoStripProps): ReactElement {
+export function PhotoStrip({
+  photos,
+  isAdding,
+  onAdd,
+  onRemove,
+  onNewPhotoLayout,
+}: PhotoStripProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useRootNavigation();
   const scrollViewRef = useRef<ScrollView>(null);
+  const shownPhotoIdRef = useRef<string>(null);
   const photoIds = photos.map(photo => photo.id);
-  const hasNewPhoto = photos.some(photo => photo.uploadState === 'draft');
+
+  function scrollToNewPhoto(): void {
+    const lastPhoto = photos[photos.length - 1];
+    if (lastPhoto?.uploadState !== 'draft' || lastPhoto.id === shownPhotoIdRef.current) return;
+    shownPhotoIdRef.current = lastPhoto.id;
+    scrollViewRef.current?.scrollToEnd();
+    onNewPhotoLayout();
+  }
+
   return (
     <Column gap="sm">
       <Row style={styles.labelRow}>
@@ -52,7 +68,7 @@ export function PhotoStrip({ photos, isAdding, onAdd, onRemove }: PhotoStripProp
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
-          onContentSizeChange={() => hasNewPhoto && scrollViewRef.current?.scrollToEnd()}
+          onContentSizeChange={scrollToNewPhoto}
           style={styles.strip}
           contentContainerStyle={styles.stripContent}>
           {photos.map((photo, index) => (

@@ -116,6 +116,7 @@ export function PinEditor(setup: PinEditorSetup): ReactElement {
           photos={editor.photos}
           isAdding={editor.isAddingPhotos}
           onAdd={editor.addPhotos}
+          onNewPhotoLayout={() => scrollViewRef.current?.scrollToEnd()}
           onRemove={photoId =>
             updateDraft({ removedPhotoIds: [...draft.removedPhotoIds, photoId] })
           }

@@ -6,7 +6,9 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { SyncIndicator } from '../../components/SyncIndicator';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import type { PinListItem } from '../../records/PinService';
+import { useAppSelector } from '../../store/hooks';
 import { useListPinsInfiniteQuery, type PinFilter } from '../../store/pinApi';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { PinSummary, type PinSummaryProps } from './PinSummary';
@@ -39,6 +41,8 @@ export function PinList({
   const { data, error, originalArgs, hasNextPage, fetchNextPage, refetch } =
     useListPinsInfiniteQuery(filter);
   const pins = useMemo(() => data?.pages.flat(), [data]);
+  const isRestoring = useAppSelector(({ sync }) => sync.isSyncing && sync.lastSyncedAt === null);
+  const [syncNow, isRefreshing] = useSyncNow();
   const paddingBottom = useBottomInset() + bottomClearance;
   const renderRow = useCallback<ListRenderItem<PinListItem>>(
     ({ item }) => <PinRow pin={item} variant={variant} />,
@@ -52,7 +56,7 @@ export function PinList({
   }, [originalArgs, firstPinId]);
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!pins) return <LoadingState />;
+  if (!pins || (pins.length === 0 && isRestoring)) return <LoadingState />;
   if (pins.length === 0) return emptyState;
   return (
     <FlashList
@@ -60,6 +64,8 @@ export function PinList({
       data={pins}
       renderItem={renderRow}
       keyExtractor={pin => pin.id}
+      refreshing={isRefreshing}
+      onRefresh={syncNow}
       onEndReached={() => hasNextPage && void fetchNextPage()}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getCategoryIcon } from '../../components/CategoryIcon';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -13,6 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScreenHeader } from '../../components/Screen';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListProjectNamesQuery } from '../../store/projectApi';
+import { SPACING } from '../../theme';
 import { PinList } from './PinList';
 import { SearchField } from './SearchField';
 
@@ -20,6 +21,7 @@ export function PinListScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatCategory } = useFormatters();
   const { showOptionSheet } = useDialogs();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   const { data: projects = [] } = useListProjectNamesQuery();
   const [searchText, setSearchText] = useState('');
   const [categoryId, setCategoryId] = useState<CategoryId | null>(null);
@@ -45,25 +47,28 @@ export function PinListScreen(): ReactElement {
     setProjectId(null);
   }
 
+  const projectFilter = (
+    <Chip
+      role="button"
+      label={project?.name ?? t('pins.list.allProjects')}
+      trailingIcon={ChevronDown}
+      isSelected={!!project}
+      onPress={() => void selectProject()}
+      style={isTextEnlarged ? styles.filterRow : styles.headerFilter}
+    />
+  );
+
   return (
     <Screen
       header={
         <ScreenHeader
           variant="large"
           title={t('common.tabs.pins')}
-          actions={
-            <Chip
-              role="button"
-              label={project?.name ?? t('pins.list.allProjects')}
-              trailingIcon={ChevronDown}
-              isSelected={!!project}
-              onPress={() => void selectProject()}
-              style={styles.projectFilter}
-            />
-          }
+          actions={!isTextEnlarged && projectFilter}
         />
       }>
       <SearchField value={searchText} onChangeText={setSearchText} />
+      {isTextEnlarged && projectFilter}
       <ChipRow
         label={t('pins.list.categoryFilter')}
         options={[
@@ -106,5 +111,6 @@ export function PinListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  projectFilter: { maxWidth: '46%' },
+  filterRow: { alignItems: 'flex-start', marginHorizontal: SPACING.lg },
+  headerFilter: { maxWidth: '46%' },
 });

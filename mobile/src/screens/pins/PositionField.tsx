@@ -12,7 +12,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FormField';
 import {
@@ -68,6 +68,7 @@ export const PositionField = memo(function PositionField({
   const { t } = useTranslation();
   const { clock } = useDeviceServices();
   const { recorder } = useUserServices();
+  const windowHeight = useWindowDimensions().height;
   const sources = useRouteSources(projectId, null);
   const cameraController = useMapCamera(
     mapCenter ? { center: mapCenter, zoom: EDITOR_ZOOM } : DEFAULT_CAMERA,
@@ -121,7 +122,7 @@ export const PositionField = memo(function PositionField({
   ]);
 
   return (
-    <Column gap="sm" style={styles.field}>
+    <Column gap="sm" style={[styles.field, { minHeight: windowHeight / 3 }]}>
       <MapCanvas
         accessibilityLabel={t('pins.position.map')}
         sources={sources}
@@ -143,7 +144,7 @@ export const PositionField = memo(function PositionField({
 const MARKER_SCALE = 1.3;
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, minHeight: 216 },
+  field: { flexGrow: 1 },
   caption: { justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
   marker: { width: MARKER_SIZE.width * MARKER_SCALE, height: MARKER_SIZE.height * MARKER_SCALE },
 });

@@ -7,9 +7,9 @@ import { FAB, FAB_CLEARANCE } from '../../components/FAB';
 import { Column } from '../../components/Stack';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { PinList } from '../pins/PinList';
-import type { ProjectTabProps } from './projectTabProps';
+import type { ProjectDayProps } from '../map/useProjectDay';
 
-export function PinsTab({ projectDay }: Pick<ProjectTabProps, 'projectDay'>): ReactElement {
+export function PinsTab({ projectDay }: ProjectDayProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { projectId, localDate } = projectDay;

@@ -34,7 +34,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
   return (
     <Screen header={<ProjectHeader project={project} localDate={projectDay.localDate} />}>
       <DayChips projectDay={projectDay} onSelect={selectDate} />
-      <ProjectTabs project={project} projectDay={projectDay} />
+      <ProjectTabs projectDay={projectDay} />
     </Screen>
   );
 }

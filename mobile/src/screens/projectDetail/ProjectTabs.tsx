@@ -8,7 +8,7 @@ import { TabBar } from '../../components/TabBar';
 import type { ProjectTabParamList } from '../../navigation/types';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { PinsTab } from './PinsTab';
-import type { ProjectTabProps } from './projectTabProps';
+import type { ProjectDayProps } from '../map/useProjectDay';
 import { RouteTab } from './RouteTab';
 
 const Tab = createBottomTabNavigator<ProjectTabParamList>();
@@ -18,10 +18,10 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} icons={TAB_ICONS} />;
 }
 
+/** Takes no project, whose sync state changes throughout a recording and would render each tab. */
 export const ProjectTabs = memo(function ProjectTabs({
-  project,
   projectDay,
-}: ProjectTabProps): ReactElement {
+}: ProjectDayProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Tab.Navigator tabBar={renderTabBar} backBehavior="none" screenOptions={{ headerShown: false }}>

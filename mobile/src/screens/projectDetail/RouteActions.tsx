@@ -1,4 +1,4 @@
-import { canChangeStatus } from '@ovoo/core';
+import { canChangeStatus, type ProjectStatus } from '@ovoo/core';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pause from 'lucide-react-native/icons/pause';
@@ -13,12 +13,12 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { SPACING } from '../../theme';
 import { useIsRecordingOnDevice } from '../map/useLatestFix';
 import { ActionTile } from './ActionTile';
-import type { ProjectTabProps } from './projectTabProps';
+import type { ProjectDayProps } from '../map/useProjectDay';
 
 export function RouteActions({
-  project: { status },
+  status,
   projectDay: { projectId, localDate },
-}: ProjectTabProps): ReactElement {
+}: ProjectDayProps & { status: ProjectStatus }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const controls = useRecordingControls(projectId);
@@ -73,5 +73,5 @@ export function RouteActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { alignItems: 'stretch', paddingHorizontal: SPACING.lg },
+  actions: { alignItems: 'stretch', paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

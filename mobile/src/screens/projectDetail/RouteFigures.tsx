@@ -8,9 +8,9 @@ import { useRouteSummary } from '../../hooks/useRouteSummary';
 import { SPACING } from '../../theme';
 import { selectRouteTotals } from '../../track/routeSummary';
 import { GapNote } from '../summary/GapNote';
-import type { ProjectTabProps } from './projectTabProps';
+import type { ProjectDayProps } from '../map/useProjectDay';
 
-export function RouteFigures({ projectDay }: Pick<ProjectTabProps, 'projectDay'>): ReactElement {
+export function RouteFigures({ projectDay }: ProjectDayProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount, formatDistance, formatDuration } = useFormatters();
   const summary = useRouteSummary(projectDay.projectId).data;

@@ -3,31 +3,37 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { MapLabel } from '../../components/MapCanvas';
 import { Column } from '../../components/Stack';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useGetProjectQuery } from '../../store/projectApi';
 import { useIsRecordingOnOtherDeviceQuery } from '../../store/recordingApi';
 import { SPACING } from '../../theme';
 import { ProjectMap } from '../map/ProjectMap';
-import type { ProjectTabProps } from './projectTabProps';
+import type { ProjectDayProps } from '../map/useProjectDay';
 import { RecordingNotices } from './RecordingNotices';
 import { RouteActions } from './RouteActions';
+import { RouteDownloadNotice } from './RouteDownloadNotice';
+import { RouteErrorNotice } from './RouteErrorNotice';
 import { RouteFigures } from './RouteFigures';
-import { RouteLoadNotice } from './RouteLoadNotice';
 
-const FIT_PADDING = { top: 56, right: 84, bottom: 32, left: 28 };
+const FIT_PADDING = { top: 64, right: 84, bottom: 84, left: 32 };
+/** A short window gives the scale bar's margin to the route. */
+const COMPACT_FIT_PADDING = { ...FIT_PADDING, top: 56, bottom: 32 };
+const MAX_COMPACT_WINDOW_HEIGHT = 720;
 
 /** The map takes the height that the notices leave. The actions never scroll out of reach. */
-export function RouteTab(props: ProjectTabProps): ReactElement {
+export function RouteTab({ projectDay }: ProjectDayProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const paddingBottom = useBottomInset();
-  const { project, projectDay } = props;
+  const { height, fontScale } = useWindowDimensions();
   const { projectId, localDate } = projectDay;
+  const { data: project } = useGetProjectQuery(projectId);
   const { data: isRecordingOnOtherDevice } = useIsRecordingOnOtherDeviceQuery(projectId);
   return (
     <Column isFlexible style={{ paddingBottom }}>
@@ -41,32 +47,35 @@ export function RouteTab(props: ProjectTabProps): ReactElement {
             message={t('projectDetail.otherDevice.message')}
           />
         )}
-        <RouteLoadNotice {...props} />
-        <ProjectMap
-          projectDay={projectDay}
-          fitPadding={FIT_PADDING}
-          emptyLabel={
-            project.remotePointCount === 0 && (
-              <MapLabel
-                icon={Info}
-                text={t(
-                  `projectDetail.emptyRoute.${project.status === 'draft' ? 'notStarted' : 'noPoints'}`,
-                )}
+        <RouteErrorNotice projectDay={projectDay} />
+        <RouteDownloadNotice projectId={projectId} />
+        <Column gap="sm" style={[styles.route, fontScale > 1 && styles.figuresFirst]}>
+          <ProjectMap
+            projectDay={projectDay}
+            fitPadding={height > MAX_COMPACT_WINDOW_HEIGHT ? FIT_PADDING : COMPACT_FIT_PADDING}
+            emptyLabel={
+              project?.remotePointCount === 0 && (
+                <MapLabel
+                  icon={Info}
+                  text={t(
+                    `projectDetail.emptyRoute.${project.status === 'draft' ? 'notStarted' : 'noPoints'}`,
+                  )}
+                />
+              )
+            }
+            topRight={
+              <IconButton
+                icon={Maximize}
+                variant="floating"
+                label={t('map.fullScreen')}
+                onPress={() => navigation.navigate('FullScreenMap', { projectId, localDate })}
               />
-            )
-          }
-          topRight={
-            <IconButton
-              icon={Maximize}
-              variant="floating"
-              label={t('map.fullScreen')}
-              onPress={() => navigation.navigate('FullScreenMap', { projectId, localDate })}
-            />
-          }
-        />
-        <RouteFigures projectDay={projectDay} />
+            }
+          />
+          <RouteFigures projectDay={projectDay} />
+        </Column>
       </ScrollView>
-      <RouteActions {...props} />
+      {project && <RouteActions status={project.status} projectDay={projectDay} />}
     </Column>
   );
 }
@@ -77,6 +86,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
   },
+  route: { flexGrow: 1 },
+  // With enlarged text the map alone can fill the viewport, and a drag on it does not scroll.
+  figuresFirst: { flexDirection: 'column-reverse' },
 });

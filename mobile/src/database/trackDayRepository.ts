@@ -44,8 +44,12 @@ export async function updateTrackDay(transaction: Transaction, day: TrackDayKey)
   );
 }
 
-/** Returns the days in date order. */
-export function listTrackDays(sql: SqlExecutor, projectId: string): Promise<TrackDay[]> {
+/** Returns the days from `firstDate` on, in date order. */
+export function listTrackDays(
+  sql: SqlExecutor,
+  projectId: string,
+  firstDate = '',
+): Promise<TrackDay[]> {
   return sql.execute<TrackDay>(
     `SELECT day.local_date AS localDate, ${STATISTICS_COLUMNS}, ${RANGE_COLUMNS},
        first_point.lat AS firstLat, first_point.lng AS firstLng,
@@ -55,9 +59,17 @@ export function listTrackDays(sql: SqlExecutor, projectId: string): Promise<Trac
        ON first_point.project_id = day.project_id AND first_point.id = day.first_point_id
      CROSS JOIN track_points AS last_point
        ON last_point.project_id = day.project_id AND last_point.id = day.last_point_id
-     WHERE day.project_id = ? ORDER BY day.local_date`,
-    [projectId],
+     WHERE day.project_id = ? AND day.local_date >= ? ORDER BY day.local_date`,
+    [projectId, firstDate],
   );
+}
+
+export async function countPointsBeforeDay(sql: SqlExecutor, day: TrackDayKey): Promise<number> {
+  const [row] = await sql.execute<{ pointCount: number | null }>(
+    'SELECT sum(point_count) AS pointCount FROM track_days WHERE project_id = ? AND local_date < ?',
+    [day.projectId, day.localDate],
+  );
+  return row?.pointCount ?? 0;
 }
 
 export async function deleteTrackDays(transaction: Transaction, projectId: string): Promise<void> {

@@ -1,7 +1,12 @@
 import type { Position, RouteLength } from '@ovoo/core';
 import { sumBy } from 'es-toolkit';
 import type { SqlExecutor } from '../database/Database';
-import { listTrackDays, type TrackDay, type TrackStatistics } from '../database/trackDayRepository';
+import {
+  countPointsBeforeDay,
+  listTrackDays,
+  type TrackDay,
+  type TrackStatistics,
+} from '../database/trackDayRepository';
 import type { MapBounds } from '../device';
 import { mergeStatistics } from './trackSummary';
 
@@ -27,9 +32,11 @@ export interface RouteSummary {
   days: readonly RouteDay[];
   /** Null for a project without points. */
   total: RouteTotals | null;
+  /** The source of `days`, which the next load reuses. */
+  trackDays: readonly TrackDay[];
 }
 
-export const EMPTY_ROUTE_SUMMARY: RouteSummary = { days: [], total: null };
+export const EMPTY_ROUTE_SUMMARY: RouteSummary = { days: [], total: null, trackDays: [] };
 
 /** `days` is not empty. */
 function calculateTotals(days: readonly TrackDay[]): RouteTotals {
@@ -50,15 +57,30 @@ function calculateTotals(days: readonly TrackDay[]): RouteTotals {
   };
 }
 
-/** Reads one row per day. Returns `previous` if no day has changed. */
+/** Points are immutable and only added, so an equal point count implies equal days. */
+async function reloadTrackDays(
+  sql: SqlExecutor,
+  projectId: string,
+  previousDays: readonly TrackDay[],
+): Promise<TrackDay[]> {
+  const earlierDays = previousDays.slice(0, -1);
+  const localDate = previousDays[earlierDays.length]?.localDate;
+  const canReuseEarlierDays =
+    localDate !== undefined &&
+    (await countPointsBeforeDay(sql, { projectId, localDate })) ===
+      sumBy(earlierDays, day => day.pointCount);
+  if (!canReuseEarlierDays) return listTrackDays(sql, projectId);
+  return earlierDays.concat(await listTrackDays(sql, projectId, localDate));
+}
+
+/** Reads at most one row per day. Returns `previous` if no day has changed. */
 export async function loadRouteSummary(
   sql: SqlExecutor,
   projectId: string,
   previous = EMPTY_ROUTE_SUMMARY,
 ): Promise<RouteSummary> {
-  const trackDays = await listTrackDays(sql, projectId);
+  const trackDays = await reloadTrackDays(sql, projectId, previous.trackDays);
   if (trackDays.length === 0) return EMPTY_ROUTE_SUMMARY;
-  // Points are immutable and only added, so an equal count implies an equal day.
   const days = trackDays.map((day, index) => {
     const previousDay = previous.days[index];
     return previousDay?.localDate === day.localDate && previousDay.pointCount === day.pointCount
@@ -66,7 +88,7 @@ export async function loadRouteSummary(
       : { localDate: day.localDate, ...calculateTotals([day]) };
   });
   const total = calculateTotals(trackDays);
-  return total.pointCount === previous.total?.pointCount ? previous : { days, total };
+  return total.pointCount === previous.total?.pointCount ? previous : { days, total, trackDays };
 }
 
 /** Returns the totals of `localDate`, or of all days if it is null. */

@@ -50,6 +50,9 @@ it('pauses and notifies when the permission is revoked during a recording', asyn
   expect(phone.getLocationUse()).toEqual(LOCATION_OFF);
   expect(phone.getRecorderState().locationProblem?.cause).toBe('foreground_denied');
   expect(phone.listAlerts()).toMatchObject([{ body: ko.interrupted.permission_revoked }]);
+
+  await phone.stopRecording();
+  expect(phone.getRecorderState().locationProblem).toBeNull();
 });
 
 it('warns while location is switched off and continues without a tap when it is on', async () => {

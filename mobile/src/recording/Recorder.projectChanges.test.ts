@@ -59,6 +59,26 @@ it('keeps recording after pulling `paused`, and writes `recording` again', async
   expect(phone.server.listProjects(phone.account.id)).toMatchObject([{ status: 'recording' }]);
 });
 
+it('keeps every fix while it downloads points that interleave with its own', async () => {
+  const { phone, otherPhone, syncPhones } = await createTwoPhones();
+  await otherPhone.user.recorder.start(phone.projectId);
+  await otherPhone.device.emitFixes(createWalk(100), 1100);
+  await otherPhone.user.sync.syncNow();
+
+  const download = phone.device.network.holdRequest(
+    `GET /projects/${phone.projectId}/points`,
+    'response',
+  );
+  const syncRequest = phone.user.sync.syncNow();
+  await download.waitUntilHeld();
+  download.release();
+  await phone.device.emitFixes(createWalk(40, 60), 1000);
+  await syncRequest;
+  await syncPhones();
+  expect((await phone.loadRoute()).total?.pointCount).toBe(143);
+  expect(phone.server.listPoints(phone.projectId)).toMatchObject(await phone.listPoints());
+});
+
 it('stops and notifies after pulling `ended`, and keeps its points', async () => {
   const { phone, otherPhone, syncPhones } = await createTwoPhones();
   await otherPhone.user.recorder.stop(phone.projectId);

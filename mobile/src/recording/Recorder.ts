@@ -1,6 +1,7 @@
 import { canChangeStatus, type Position } from '@ovoo/core';
 import { Mutex } from 'async-mutex';
 import type { EventEmitter } from 'eventemitter3';
+import { DatabaseClosedError } from '../database/Database';
 import { findProject } from '../database/projectRepository';
 import { findActiveRecording } from '../database/recordingRepository';
 import type { Unsubscribe } from '../device';
@@ -153,6 +154,7 @@ export class Recorder {
   }
 
   private endRecording(projectId: string, status: 'paused' | 'ended'): Promise<void> {
+    if (this.isDisposed) return Promise.reject(new DatabaseClosedError());
     this.startRequests.delete(projectId);
     // Location stops before the command waits for the mutex or for a write.
     this.sessions.getSession(projectId)?.close();

@@ -45,6 +45,12 @@ export class SessionController {
     session?.close();
     try {
       await this.writer.writeStatus(projectId, status);
+      if (
+        status === 'ended' &&
+        this.stateStore.getState().locationProblem?.projectId === projectId
+      ) {
+        this.stateStore.updateState({ locationProblem: null });
+      }
     } finally {
       if (session) {
         this.session = null;

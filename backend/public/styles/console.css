@@ -1,6 +1,3 @@
-@import 'sidebar.css';
-@import 'tables.css';
-
 .console {
   display: grid;
   gap: 16px;

@@ -2,6 +2,7 @@ import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/com
 import { csrfSync } from 'csrf-sync';
 import type { Request, Response } from 'express';
 import { PageError } from '../pages/page.error';
+import { ThrottleService } from '../security/throttle.service';
 
 const SAFE_METHODS = ['GET', 'HEAD'];
 
@@ -16,11 +17,17 @@ const { generateToken, isRequestValid } = csrfSync({
 
 @Injectable()
 export class CsrfGuard implements CanActivate {
-  canActivate(context: ExecutionContext): boolean {
+  constructor(private readonly throttle: ThrottleService) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
     const http = context.switchToHttp();
     const request = http.getRequest<Request>();
     if (!SAFE_METHODS.includes(request.method) && !isRequestValid(request)) {
       throw new PageError(403, 'invalidCsrfToken');
+    }
+    // A new token stores a session row, which an anonymous client must not do without bound.
+    if (!request.session.csrfToken && !request.session.administratorId) {
+      await this.throttle.limitAnonymousSession(request.ip ?? '');
     }
     http.getResponse<Response>().locals.csrfToken = generateToken(request);
     return true;

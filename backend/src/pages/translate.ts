@@ -48,5 +48,5 @@ void i18next.init({
 });
 
 export function translateKey(locale: Locale, key: string, values: object = {}): string {
-  return i18next.t(key, { lng: locale, ...values });
+  return i18next.t(key, { lng: locale, defaultValue: key, ...values });
 }

@@ -4,17 +4,22 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { PageError } from '../pages/page.error';
 
 const FAILURE_WINDOW_SECONDS = 15 * 60;
-const KNOWN_CLIENT_SECONDS = 30 * 24 * 60 * 60;
+const HOUR_SECONDS = 60 * 60;
+const KNOWN_CLIENT_SECONDS = 30 * 24 * HOUR_SECONDS;
 
 export const MAX_FAILURES_PER_CLIENT = 10;
 export const MAX_FAILURES_PER_ACCOUNT = 20;
 export const MAX_FAILURES_PER_ADDRESS = 100;
 export const MAX_HOURLY_REGISTRATIONS_PER_ADDRESS = 100;
+export const MAX_HOURLY_SESSIONS_PER_ADDRESS = 1_000;
 
 type Counter = [limiter: RateLimiterMemory, key: string];
 
-function createFailureLimiter(points: number): RateLimiterMemory {
-  return new RateLimiterMemory({ points, duration: FAILURE_WINDOW_SECONDS });
+function createLimiter(
+  points: number,
+  durationSeconds = FAILURE_WINDOW_SECONDS,
+): RateLimiterMemory {
+  return new RateLimiterMemory({ points, duration: durationSeconds });
 }
 
 function getClientKey(account: string, address: string): string {
@@ -43,17 +48,15 @@ async function incrementCounters(counters: Counter[]): Promise<void> {
  */
 @Injectable()
 export class ThrottleService {
-  private readonly clientFailures = createFailureLimiter(MAX_FAILURES_PER_CLIENT);
-  private readonly accountFailures = createFailureLimiter(MAX_FAILURES_PER_ACCOUNT);
-  private readonly addressFailures = createFailureLimiter(MAX_FAILURES_PER_ADDRESS);
-  private readonly knownClients = new RateLimiterMemory({
-    points: 1,
-    duration: KNOWN_CLIENT_SECONDS,
-  });
-  private readonly registrations = new RateLimiterMemory({
-    points: MAX_HOURLY_REGISTRATIONS_PER_ADDRESS,
-    duration: 60 * 60,
-  });
+  private readonly clientFailures = createLimiter(MAX_FAILURES_PER_CLIENT);
+  private readonly accountFailures = createLimiter(MAX_FAILURES_PER_ACCOUNT);
+  private readonly addressFailures = createLimiter(MAX_FAILURES_PER_ADDRESS);
+  private readonly knownClients = createLimiter(1, KNOWN_CLIENT_SECONDS);
+  private readonly registrations = createLimiter(
+    MAX_HOURLY_REGISTRATIONS_PER_ADDRESS,
+    HOUR_SECONDS,
+  );
+  private readonly anonymousSessions = createLimiter(MAX_HOURLY_SESSIONS_PER_ADDRESS, HOUR_SECONDS);
 
   /** Counts the attempt before `verify` runs, so that concurrent attempts cannot exceed a limit. */
   async limitPasswordAttempt(
@@ -81,5 +84,9 @@ export class ThrottleService {
 
   limitRegistration(address: string): Promise<void> {
     return incrementCounters([[this.registrations, normalizeIp(address)]]);
+  }
+
+  limitAnonymousSession(address: string): Promise<void> {
+    return incrementCounters([[this.anonymousSessions, normalizeIp(address)]]);
   }
 }

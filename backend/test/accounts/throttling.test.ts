@@ -1,5 +1,9 @@
 import { range } from 'es-toolkit';
-import { MAX_FAILURES_PER_CLIENT } from '../../src/security/throttle.service';
+import {
+  MAX_FAILURES_PER_CLIENT,
+  MAX_HOURLY_SESSIONS_PER_ADDRESS,
+  ThrottleService,
+} from '../../src/security/throttle.service';
 import { OAuthClient } from './oauth-client';
 import { createAdministrator, getPageText, PageClient, t } from './page-client';
 import { useConsole } from './use-console';
@@ -30,4 +34,16 @@ test('the console limits failed sign-ins too', async () => {
     await client.signInToConsole({ ...credentials, password: `incorrect ${index}` });
   }
   expect((await client.signInToConsole(credentials)).status).toBe(429);
+});
+
+test('an address cannot store anonymous console sessions without bound', async () => {
+  const throttle = backend.application.get(ThrottleService);
+  await Promise.allSettled(
+    range(MAX_HOURLY_SESSIONS_PER_ADDRESS).map(() => throttle.limitAnonymousSession('127.0.0.1')),
+  );
+
+  const { status, headers } = await new PageClient(backend).openPage('/admin/sign-in');
+
+  expect([status, headers['set-cookie']]).toEqual([429, undefined]);
+  expect((await backend.office.openPage('/admin/accounts')).status).toBe(200);
 });

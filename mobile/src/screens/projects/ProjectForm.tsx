@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_NOTE_LENGTH, MAX_PROJECT_NAME_LENGTH, projectFieldsSchema } from '@ovoo/core';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen, ScreenHeader, ScreenScrollView } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -23,6 +24,8 @@ export function ProjectForm({ project }: ProjectFormProps): ReactElement {
   const { t } = useTranslation();
   const { projects } = useUserServices();
   const navigation = useRootNavigation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
   const today = useToday();
   const form = useForm({
     resolver: zodResolver(projectFieldsSchema),
@@ -44,11 +47,16 @@ export function ProjectForm({ project }: ProjectFormProps): ReactElement {
     }),
   );
 
+  /** iOS does not scroll a multiline input into view when the keyboard shrinks the scroll view. */
+  function revealFocusedNote(): void {
+    if (isNoteFocused) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={t(project ? 'projects.form.editTitle' : 'projects.add')} />}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveProject} />}>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef} onLayout={revealFocusedNote}>
         <Controller
           control={form.control}
           name="name"
@@ -81,6 +89,8 @@ export function ProjectForm({ project }: ProjectFormProps): ReactElement {
               onChangeText={field.onChange}
               maxLength={MAX_NOTE_LENGTH}
               multiline
+              onFocus={() => setIsNoteFocused(true)}
+              onBlur={() => setIsNoteFocused(false)}
             />
           )}
         />

@@ -13,6 +13,10 @@ import { useGetProjectQuery } from '../../store/projectApi';
 import { SPACING } from '../../theme';
 import { DayChips } from '../map/DayChips';
 import { useProjectDay } from '../map/useProjectDay';
+import {
+  RouteDownloadNotice,
+  useRouteDownloadFraction,
+} from '../projectDetail/RouteDownloadNotice';
 import { ExportControls } from './ExportControls';
 import { ExportFormatOptions } from './ExportFormatOptions';
 
@@ -23,6 +27,8 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>): 
   const { data: project } = useGetProjectQuery(projectId);
   const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('gpx');
   const hasPins = projectDay.pins.length > 0;
+  // A file of a partly downloaded route would look complete to its recipient.
+  const isRouteIncomplete = useRouteDownloadFraction(projectId) !== null;
   const header = <ScreenHeader title={t('summary.export.title')} subtitle={project?.name} />;
 
   if (isLoading || availableDates.length === 0) {
@@ -46,10 +52,11 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>): 
       footer={
         <ExportControls
           request={{ projectId, localDate, format: selectedFormat }}
-          isDisabled={selectedFormat === 'pins_csv' && !hasPins}
+          isDisabled={selectedFormat === 'pins_csv' ? !hasPins : isRouteIncomplete}
         />
       }>
       <ScreenScrollView>
+        <RouteDownloadNotice projectId={projectId} />
         <Column gap="xs">
           <AppText variant="label" style={styles.label}>
             {t('summary.export.range')}

@@ -10,6 +10,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen, ScreenHeader, ScreenScrollView } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetProjectQuery } from '../../store/projectApi';
+import { RouteDownloadNotice } from '../projectDetail/RouteDownloadNotice';
 import { DayCard } from './DayCard';
 import { DistanceChart } from './DistanceChart';
 import { TotalsCard } from './TotalsCard';
@@ -44,6 +45,7 @@ export function TourSummaryScreen({
     }
     return (
       <ScreenScrollView>
+        <RouteDownloadNotice projectId={projectId} />
         <TotalsCard totals={totals} dayCount={days.length} pins={pins} />
         {totals && <DistanceChart days={days} onSelectDay={selectDay} />}
         <AppText role="heading" variant="heading">

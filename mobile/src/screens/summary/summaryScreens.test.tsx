@@ -78,6 +78,22 @@ describe('export', () => {
     expect(await shareExport()).toContain('Өдрийн хоол');
   });
 
+  test('a route cannot be exported until this phone has downloaded all of it', async () => {
+    const firstPhone = await recordTour();
+    await firstPhone.setConnected(true);
+    const phone = await createScreenPhone({
+      server: firstPhone.server,
+      account: firstPhone.account,
+    });
+    await phone.setConnected(false);
+    await openMenuItem(phone, 'export');
+    expect(screen.getByText(phone.t('projectDetail.download.advice'))).toBeOnTheScreen();
+    expect(screen.getByLabelText('파일 만들어 공유')).toBeDisabled();
+
+    await phone.runAction(() => phone.setConnected(true));
+    expect(screen.getByLabelText('파일 만들어 공유')).toBeEnabled();
+  });
+
   test.each(['취소', '뒤로'])('"%s" during an export opens no share sheet', async buttonLabel => {
     const phone = await recordTour();
     await openMenuItem(phone, 'export');

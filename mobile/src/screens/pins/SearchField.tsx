@@ -33,7 +33,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactEle
         cursorColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="search"
+        returnKeyType="search"
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

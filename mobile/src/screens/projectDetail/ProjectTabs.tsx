@@ -26,13 +26,13 @@ export const ProjectTabs = memo(function ProjectTabs({
   return (
     <Tab.Navigator tabBar={renderTabBar} backBehavior="none" screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Route" options={{ title: t('projectDetail.tabs.route') }}>
-        {() => <RouteTab project={project} projectDay={projectDay} />}
+        {() => <RouteTab projectDay={projectDay} />}
       </Tab.Screen>
       <Tab.Screen name="Pins" options={{ title: t('projectDetail.tabs.pins') }}>
         {() => <PinsTab projectDay={projectDay} />}
       </Tab.Screen>
       <Tab.Screen name="Documents" options={{ title: t('projectDetail.tabs.documents') }}>
-        {() => <DocumentsTab projectId={project.id} />}
+        {() => <DocumentsTab projectId={projectDay.projectId} />}
       </Tab.Screen>
     </Tab.Navigator>
   );

@@ -81,7 +81,7 @@ export class SimulatedPhone extends TestPhone {
   async attemptSignOut() {
     const isCompleted = await this.runAction(() => this.app.signOut());
     await this.recoverFromKill();
-    if (isCompleted || !this.getSignedInReplica()) this.expectSignOut();
+    this.expectSignOut({ isCompleted });
   }
 
   /** A kill between the keystore's delete and insert is the only fault that may end a session. */
@@ -95,7 +95,7 @@ export class SimulatedPhone extends TestPhone {
       const launch = this.launchApp();
       await this.runAction(() => launch);
     }
-    if (this.hasLostTokens && !this.getSignedInReplica()) this.expectSignOut();
+    if (this.hasLostTokens) this.expectSignOut({ isCompleted: false });
   }
 
   async dispose() {
@@ -103,8 +103,13 @@ export class SimulatedPhone extends TestPhone {
     await this.device.dispose();
   }
 
-  private expectSignOut() {
-    if (this.expectedReplica) this.expectedReplica.expectedRecordingId = null;
+  /** An incomplete sign-out may have done nothing, only paused the recording, or done everything. */
+  private expectSignOut({ isCompleted }: { isCompleted: boolean }) {
+    const replica = this.expectedReplica;
+    const isSignedOut = isCompleted || !this.getSignedInReplica();
+    if (replica && (isSignedOut || !replica.getStoredRecordingId()))
+      replica.expectedRecordingId = null;
+    if (!isSignedOut) return;
     this.expectedReplica = undefined;
     this.hasLostTokens = false;
   }

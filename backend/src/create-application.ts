@@ -1,7 +1,7 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { MAX_JSON_BYTES } from '@ovoo/core';
 import compression from 'compression';
+import type { RequestHandler } from 'express';
 import { Logger } from 'nestjs-pino';
 import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module';
@@ -17,6 +17,12 @@ const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 3 * 60_000;
 // Longer than the 2 minutes between the sync cycles of a recording phone.
 const KEEP_ALIVE_TIMEOUT_MS = 130_000;
+
+// A phone's HTTP cache is shared by its users and outlives a sign-out.
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
 
 /** Migrates the database and returns an application that is neither initialized nor listening. */
 export async function createApplication(
@@ -42,9 +48,9 @@ export async function createApplication(
   application.use(createRequestLogger(logger));
   configureSecurity(application);
   configurePages(application);
+  application.use(disableCaching);
   // Pages are not compressed: they hold CSRF tokens beside reflected input (BREACH).
   application.use(['/projects', '/sync', '/deletion-requests'], compression());
-  application.useBodyParser('json', { limit: MAX_JSON_BYTES });
   configureSwagger(application);
 
   const server = application.getHttpServer();

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Client } from 'pg';
+import { waitUntil } from './wait-until';
 
 const SERVER_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/ovoo_dev';
@@ -48,9 +49,16 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     name,
     url: getDatabaseUrl(name),
     async terminateConnections() {
-      const text = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-        WHERE datname = $1 AND backend_type = 'client backend'`;
-      return (await runSql(maintenanceUrl, text, [name])).length;
+      const connections = await runSql<{ pid: number }>(
+        maintenanceUrl,
+        `SELECT pid, pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = $1 AND backend_type = 'client backend'`,
+        [name],
+      );
+      const processIds = connections.map(({ pid }) => pid);
+      const text = 'SELECT FROM pg_stat_activity WHERE pid = ANY ($1)';
+      await waitUntil(async () => (await runSql(maintenanceUrl, text, [processIds])).length === 0);
+      return processIds.length;
     },
     async setConnectionsAllowed(isAllowed) {
       await runSql(maintenanceUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);

@@ -40,6 +40,7 @@ export function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // statement_timeout cannot end a query whose connection was lost without a reset.
     query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it; @types/pg declares void.
     onConnect: async client => {
       // A checked-out client reports its failure through the next query. Without a listener, the
       // same error would also end the process.

@@ -66,7 +66,6 @@ export class MediaDownloadService {
     const headers = {
       'Content-Type': media.mimeType,
       'Content-Disposition': formatContentDisposition(media),
-      'Cache-Control': 'no-store',
     };
     return new Promise(resolve => {
       response.sendFile(media.filePath, { root: this.storage.rootDirectory, headers }, resolve);

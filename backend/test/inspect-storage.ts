@@ -2,15 +2,27 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { SqlExecutor } from '../src/database/sql-executor';
 
-/** Returns every row of every table, in a stable order. */
-export async function readAllTables(sql: SqlExecutor): Promise<Record<string, object[]>> {
+async function aggregateTables<Value>(
+  sql: SqlExecutor,
+  aggregate: string,
+): Promise<Record<string, Value>> {
   const tables = await sql.queryRows<{ name: string }>(
-    "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' ORDER BY tablename",
+    "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'",
   );
   const columns = tables.map(
-    ({ name }) => `ARRAY(SELECT to_jsonb(stored) FROM ${name} AS stored ORDER BY 1) AS ${name}`,
+    ({ name }) => `(SELECT ${aggregate} FROM ${name} AS stored) AS ${name}`,
   );
-  return (await sql.queryRow<Record<string, object[]>>(`SELECT ${columns.join()}`)) ?? {};
+  return (await sql.queryRow<Record<string, Value>>(`SELECT ${columns.join()}`)) ?? {};
+}
+
+/** Returns every row of every table, in a stable order. */
+export function readAllTables(sql: SqlExecutor): Promise<Record<string, object[]>> {
+  return aggregateTables(sql, "coalesce(jsonb_agg(stored ORDER BY stored::text), '[]')");
+}
+
+/** Returns a value per table that changes with each committed write to it. */
+export function getTableVersions(sql: SqlExecutor): Promise<Record<string, string>> {
+  return aggregateTables(sql, 'sum(xmin::text::bigint)');
 }
 
 /** Returns the sorted paths of all files, relative to `mediaDirectory`. */

@@ -41,10 +41,11 @@ export async function runSql<Row>(
 }
 
 /** Creates an empty, randomly named database on the server of DATABASE_URL. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+export async function createTestDatabase(encoding = 'UTF8'): Promise<TestDatabase> {
   const name = `ovoo_test_${randomBytes(8).toString('hex')}`;
   const maintenanceUrl = getDatabaseUrl('postgres');
-  await runSql(maintenanceUrl, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  const options = `ENCODING '${encoding}' ${encoding === 'UTF8' ? '' : "LOCALE 'C'"}`;
+  await runSql(maintenanceUrl, `CREATE DATABASE ${name} TEMPLATE template0 ${options}`);
   return {
     name,
     url: getDatabaseUrl(name),

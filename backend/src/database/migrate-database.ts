@@ -23,11 +23,21 @@ async function connectClient(databaseUrl: string): Promise<Client> {
   }
 }
 
+async function checkEncoding(client: Client): Promise<void> {
+  const { rows } = await client.query<{ server_encoding: string }>('SHOW server_encoding');
+  const encoding = rows[0]?.server_encoding;
+  // Only these two encodings store both Korean and Mongolian text.
+  if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII') {
+    throw new ConfigurationError([`DATABASE_URL: the encoding must be UTF8, not ${encoding}`]);
+  }
+}
+
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   const { runner } = await import('node-pg-migrate');
   const client = await connectClient(databaseUrl);
   try {
+    await checkEncoding(client);
     const migrations = await runner({
       dbClient: client,
       dir: MIGRATION_DIRECTORY,

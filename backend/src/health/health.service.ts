@@ -1,7 +1,20 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
-import { ServiceUnavailableError } from '../common/service-unavailable.error';
+import { ServiceUnavailableError, type Dependency } from '../common/service-unavailable.error';
 import { DatabaseService } from '../database/database.service';
 import { MediaStorageService } from '../media/media-storage.service';
+
+const CHECK_TIMEOUT_MS = 10_000;
+
+/** An unreachable host or a stalled mount does not fail by itself. */
+async function awaitCheck(dependency: Dependency, check: Promise<void>): Promise<void> {
+  const timeout = sleep(CHECK_TIMEOUT_MS, undefined, { ref: false }).then(() => {
+    throw new Error(`No result after ${CHECK_TIMEOUT_MS} ms`);
+  });
+  await Promise.race([check, timeout]).catch((error: unknown) => {
+    throw new ServiceUnavailableError(dependency, error);
+  });
+}
 
 @Injectable()
 export class HealthService {
@@ -12,9 +25,9 @@ export class HealthService {
 
   /** Rejects with an error that names the failed dependency and none of its details. */
   async checkDependencies(): Promise<void> {
-    await this.database.checkConnection();
-    await this.storage.checkWritable().catch((error: unknown) => {
-      throw new ServiceUnavailableError('media directory', error);
-    });
+    await Promise.all([
+      awaitCheck('database', this.database.checkConnection()),
+      awaitCheck('media directory', this.storage.checkWritable()),
+    ]);
   }
 }

@@ -6,7 +6,8 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
-  color-scheme: light dark;
+  /* react-native-web ignores `lineBreakStrategyIOS`, which keeps Korean words whole. */
+  word-break: keep-all;
 }
 
 /* A phone selects no label on a drag, and its scroll indicators take no layout width. */

@@ -35,16 +35,15 @@ export class RecordUploader {
     return id;
   }
 
-  /** Creates an ended project whose route is `fixes`. */
+  /** Creates a project whose route is `fixes`. Its status defaults to `ended`. */
   async createTour(
-    fields: Pick<NewProject, 'name' | 'note'>,
+    fields: Pick<Project, 'name'> & Partial<Project>,
     fixes: readonly LocationFix[],
   ): Promise<UploadedTour> {
     const projectId = randomUUID();
     const points = createTrackPoints(projectId, fixes);
     const [firstPoint, lastPoint] = [getPointAt(points, 0), getPointAt(points, 1)];
     await this.createProject({
-      ...fields,
       id: projectId,
       status: 'ended',
       startDate: firstPoint.localDate,
@@ -53,6 +52,7 @@ export class RecordUploader {
       recordingStartedAt: firstPoint.recordedAt,
       endedAt: lastPoint.recordedAt,
       updatedAt: lastPoint.recordedAt,
+      ...fields,
     });
     await this.addPoints(points);
     return { projectId, points };

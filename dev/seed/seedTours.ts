@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { addDays, format } from 'date-fns';
 import { generateTourFixes } from '../tracks/generateTour';
 import { createConfirmationPdf } from './createConfirmationPdf';
@@ -10,7 +11,7 @@ const RECORDED_TOUR_START_DAY = -14;
 const DOCUMENT_TITLE = '여행 확정서 Өмнөговь';
 
 function getRelativeDate(dayOffset: number): string {
-  return format(addDays(Date.now(), dayOffset), 'yyyy-MM-dd');
+  return format(addDays(TZDate.tz('Asia/Ulaanbaatar'), dayOffset), 'yyyy-MM-dd');
 }
 
 function listTourDates(startDayOffset: number): string[] {

@@ -7,10 +7,9 @@ import { UsersService } from '../../backend/src/users/users.service';
 import type { SeedTarget } from '../seed/seedUsers';
 import { getMediaDirectory, queryDatabase } from './databases';
 import { type DevSettings, LOOPBACK_HOST } from './devSettings';
-import { getPreviewClient, type RunningServer } from './previewServer';
+import { getPreviewClient } from './previewServer';
 
-export interface DevBackend extends RunningServer, SeedTarget {
-  mediaDirectory: string;
+export interface DevBackend extends SeedTarget {
   hasAccounts(): Promise<boolean>;
   createAdministrator: AdministratorsService['saveAdministrator'];
 }
@@ -18,7 +17,6 @@ export interface DevBackend extends RunningServer, SeedTarget {
 async function createDevApplication(
   { databaseUrl, port, previewPort }: DevSettings,
   publicUrl: string,
-  mediaDirectory: string,
 ): Promise<NestExpressApplication> {
   // A recreated database has a new oid and so new secrets. Its sessions and user ids then differ,
   // and the preview's phone does not upload the previous seed into it.
@@ -33,7 +31,7 @@ async function createDevApplication(
     host: LOOPBACK_HOST,
     port,
     publicUrl,
-    mediaDirectory,
+    mediaDirectory: getMediaDirectory(databaseUrl),
     jwtSecret: `ovoo-development-jwt-secret-${database?.oid}`,
     sessionSecret: `ovoo-development-session-secret-${database?.oid}`,
     oauthRedirectUris: [OAUTH_REDIRECT_URI, ...redirectUris],
@@ -50,13 +48,11 @@ async function createDevApplication(
 export async function startDevBackend(settings: DevSettings): Promise<DevBackend> {
   const { databaseUrl, port } = settings;
   const url = `http://localhost:${port}`;
-  const mediaDirectory = getMediaDirectory(databaseUrl);
-  const application = await createDevApplication(settings, url, mediaDirectory);
+  const application = await createDevApplication(settings, url);
   await application.listen(port, LOOPBACK_HOST);
 
   return {
     url,
-    mediaDirectory,
     async hasAccounts() {
       const statement = 'SELECT 1 FROM users UNION SELECT 1 FROM administrators';
       return (await queryDatabase(databaseUrl, statement)).length > 0;
@@ -73,6 +69,5 @@ export async function startDevBackend(settings: DevSettings): Promise<DevBackend
       ]);
     },
     createAdministrator: fields => application.get(AdministratorsService).saveAdministrator(fields),
-    close: () => application.close(),
   };
 }

@@ -21,6 +21,11 @@ export interface DevSettings {
 /** A mistake in the developer's set-up. The commands print its message without a stack trace. */
 export class StartupError extends Error {}
 
+/** Instances that run at the same time must not share pre-bundled dependencies. */
+export function getViteCacheDirectory(previewPort: number): string {
+  return path.join(REPOSITORY_DIRECTORY, 'node_modules/.vite', String(previewPort));
+}
+
 export function readDevSettings(): DevSettings {
   const variables = Object.entries(process.env).filter(([, value]) => value !== '');
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(variables));

@@ -1,6 +1,6 @@
 import express from 'express';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -11,14 +11,9 @@ import {
   PDF_ASSETS_PATH,
   type PreviewEnvironment,
 } from '../preview/previewEnvironment';
-import { LOOPBACK_HOST, REPOSITORY_DIRECTORY } from './devSettings';
+import { getViteCacheDirectory, LOOPBACK_HOST, REPOSITORY_DIRECTORY } from './devSettings';
 
 const VITE_CONFIG_FILE = path.join(REPOSITORY_DIRECTORY, 'dev/preview/vite.config.mts');
-
-export interface RunningServer {
-  url: string;
-  close(): Promise<void>;
-}
 
 export interface PreviewOptions {
   port: number;
@@ -27,53 +22,42 @@ export interface PreviewOptions {
   isStatic: boolean;
 }
 
-interface PageSource {
-  handleRequest: express.RequestHandler;
-  close(): Promise<void>;
-}
-
 /** Returns what an API server must allow for the preview to call it. */
 export function getPreviewClient(port: number): { corsOrigins: string[]; redirectUris: string[] } {
   const corsOrigins = ['localhost', LOOPBACK_HOST].map(host => `http://${host}:${port}`);
   return { corsOrigins, redirectUris: corsOrigins.map(origin => `${origin}${CALLBACK_PATH}`) };
 }
 
-async function buildPages(): Promise<PageSource> {
-  const outDir = await mkdtemp(path.join(tmpdir(), 'ovoo-preview-'));
+async function buildPages(): Promise<express.RequestHandler> {
+  const outDir = mkdtempSync(path.join(tmpdir(), 'ovoo-preview-'));
+  process.once('exit', () => rmSync(outDir, { recursive: true, force: true }));
   await build({
     configFile: VITE_CONFIG_FILE,
     logLevel: 'warn',
     build: { outDir, emptyOutDir: false },
   });
-  return { handleRequest: express.static(outDir), close: () => rm(outDir, { recursive: true }) };
+  return express.static(outDir);
 }
 
-async function watchPages(server: Server, port: number): Promise<PageSource> {
+async function watchPages(server: Server, port: number): Promise<express.RequestHandler> {
   const vite = await createViteServer({
     configFile: VITE_CONFIG_FILE,
     clearScreen: false,
-    // Instances that run at the same time must not share pre-bundled dependencies.
-    cacheDir: path.join(REPOSITORY_DIRECTORY, 'node_modules/.vite', String(port)),
+    cacheDir: getViteCacheDirectory(port),
     server: { middlewareMode: true, hmr: { server } },
   });
-  return { handleRequest: vite.middlewares, close: () => vite.close() };
+  return vite.middlewares;
 }
 
-export async function startPreview(options: PreviewOptions): Promise<RunningServer> {
+/** Resolves to the preview's URL. */
+export async function startPreview(options: PreviewOptions): Promise<string> {
   const application = express();
   const server = createServer(application);
-  const pages = await (options.isStatic ? buildPages() : watchPages(server, options.port));
+  const servePages = await (options.isStatic ? buildPages() : watchPages(server, options.port));
   const pdfDirectory = path.dirname(require.resolve('pdfjs-dist/package.json'));
   application.get(ENVIRONMENT_PATH, (_request, response) => response.json(options.environment));
   application.use(PDF_ASSETS_PATH, express.static(pdfDirectory));
-  application.use(pages.handleRequest);
+  application.use(servePages);
   await once(server.listen(options.port, LOOPBACK_HOST), 'listening');
-
-  return {
-    url: `http://localhost:${options.port}`,
-    async close() {
-      await pages.close();
-      server.close().closeAllConnections();
-    },
-  };
+  return `http://localhost:${options.port}`;
 }

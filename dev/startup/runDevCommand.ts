@@ -1,12 +1,12 @@
 import { parseArgs } from 'node:util';
 import { listLogins } from '../seed/listLogins';
 import { type DevSettings, readDevSettings, StartupError } from './devSettings';
-import { type RunningServer, startPreview } from './previewServer';
+import { startPreview } from './previewServer';
 import { resolvePorts } from './resolvePorts';
 
 interface DevCommand {
   isFakeServer: boolean;
-  startApiServer: (settings: DevSettings) => Promise<RunningServer>;
+  startApiServer: (settings: DevSettings) => Promise<{ url: string }>;
 }
 
 function printUsage(previewUrl: string, apiUrl: string, isFakeServer: boolean): void {
@@ -29,21 +29,18 @@ async function startServers({ isFakeServer, startApiServer }: DevCommand): Promi
   const { values } = parseArgs({ options: { static: { type: 'boolean', default: false } } });
   const settings = await resolvePorts(readDevSettings());
   const apiServer = await startApiServer(settings);
-  const preview = await startPreview({
+  const previewUrl = await startPreview({
     port: settings.previewPort,
     environment: { apiUrl: apiServer.url, isFakeServer },
     isStatic: values.static,
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
-      void Promise.all([preview.close(), apiServer.close()]).then(() => process.exit());
-    });
-  }
-  printUsage(preview.url, apiServer.url, isFakeServer);
+  printUsage(previewUrl, apiServer.url, isFakeServer);
 }
 
 /** Runs an API server and the preview until SIGINT or SIGTERM. */
 export function runDevCommand(command: DevCommand): void {
+  // Without a handler, a signal ends the process and skips its `exit` listeners.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
   startServers(command).catch((error: unknown) => {
     console.error(error instanceof StartupError ? error.message : error);
     process.exit(1);

@@ -6,8 +6,6 @@ import type { Login } from '../../dev/fakes/submitSignInForm';
 import { createI18n, getLocale } from '../../mobile/src/i18n/createI18n';
 import { ControlPanel } from './ControlPanel';
 
-const FIX_ACCURACY_PATTERN = /^±\d+/;
-
 type InputFiles = Parameters<FileChooser['setFiles']>[0];
 
 /** Page object of the app. `t` is Korean until a test calls `i18n.changeLanguage`. */
@@ -18,11 +16,14 @@ export class PhoneApp {
   readonly panel: ControlPanel;
   /** The map of the top screen, once its camera has been positioned. */
   readonly map: Locator;
+  /** Visible on Project detail once the recorder has a fix. */
+  readonly fixAccuracy: Locator;
 
   private constructor(readonly page: Page) {
     this.screen = page.frameLocator('iframe');
     this.panel = new ControlPanel(page);
     this.map = this.screen.locator('[data-zoom]:visible');
+    this.fixAccuracy = this.getText(/^±\d+/);
   }
 
   static async launch(page: Page, previewUrl: string): Promise<PhoneApp> {
@@ -135,7 +136,7 @@ export class PhoneApp {
     memo: string,
     { photos, isPlacedOnMap }: { photos?: InputFiles; isPlacedOnMap?: boolean } = {},
   ): Promise<void> {
-    if (!isPlacedOnMap) await this.getText(FIX_ACCURACY_PATTERN).waitFor();
+    if (!isPlacedOnMap) await this.fixAccuracy.waitFor();
     await this.getButton(this.t('pins.addPin')).click();
     await this.getRadio(getCategoryLabel(categoryId, getLocale(this.i18n))).click();
     if (isPlacedOnMap) await this.map.click();

@@ -3,7 +3,11 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { dropDatabase, getMediaDirectory, replaceDatabaseName } from '../../dev/startup/databases';
-import { readDevSettings, REPOSITORY_DIRECTORY } from '../../dev/startup/devSettings';
+import {
+  getViteCacheDirectory,
+  readDevSettings,
+  REPOSITORY_DIRECTORY,
+} from '../../dev/startup/devSettings';
 
 export interface RunningCommand {
   previewUrl: string;
@@ -42,9 +46,11 @@ export function startDevCommand(
   process.once('exit', terminateGroup);
   child.once('exit', () => process.off('exit', terminateGroup));
 
-  async function stop(): Promise<void> {
+  async function stopCommand(previewUrl: string): Promise<void> {
     if (child.exitCode === null && child.signalCode === null) terminateGroup();
     await closed;
+    const cacheDirectory = getViteCacheDirectory(Number(new URL(previewUrl).port));
+    await rm(cacheDirectory, { recursive: true, force: true });
   }
 
   return new Promise((resolve, reject) => {
@@ -53,7 +59,13 @@ export function startDevCommand(
       stream.setEncoding('utf8').on('data', (text: string) => {
         output += text;
         const [, previewUrl, apiUrl] = /Preview +(http\S+)\n.*(http\S+)\n/.exec(output) ?? [];
-        if (previewUrl && apiUrl) resolve({ previewUrl, apiUrl, getOutput: () => output, stop });
+        if (!previewUrl || !apiUrl) return;
+        resolve({
+          previewUrl,
+          apiUrl,
+          getOutput: () => output,
+          stop: () => stopCommand(previewUrl),
+        });
       });
     }
     closed.then(() => reject(new Error(`Exit code ${child.exitCode}:\n${output}`)), reject);

@@ -40,6 +40,7 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps): MapLib
     style: createMapStyle(getProps()),
     locale: { 'Map.Title': getProps().accessibilityLabel },
     attributionControl: false,
+    fadeDuration: 0,
     dragRotate: false,
     touchPitch: false,
     trackResize: false,

@@ -1,5 +1,12 @@
+@property --displayed-height {
+  syntax: '<length>';
+  inherits: false;
+  initial-value: 0px;
+}
+
 .phone {
   --bezel-width: 10px;
+  --frame-height: calc(var(--screen-height) + 2 * var(--bezel-width));
   position: relative;
   flex: none;
   box-sizing: content-box;
@@ -17,6 +24,19 @@
     width: 100%;
     height: 100%;
     border: 0;
+  }
+
+  /* Shrinks to fit a short window. tan(atan2()) is the ratio of two lengths. */
+  @media (width >= 480px) and (height < 984px) {
+    --displayed-height: clamp(560px, 100dvh - 32px, var(--frame-height));
+    margin-bottom: calc(var(--displayed-height) - var(--frame-height));
+    transform-origin: top;
+    transform: scale(tan(atan2(var(--displayed-height), var(--frame-height))));
+  }
+
+  @media (width >= 880px) {
+    position: sticky;
+    top: 16px;
   }
 
   /* In a phone-sized window the app fills the viewport and the panel follows below it. */

@@ -13,7 +13,6 @@
   --error: light-dark(#b3261e, #ffb4ab);
   background: light-dark(#e3e9e5, #0d1012);
   color: var(--text-primary);
-  color-scheme: light dark;
   font: 14px/1.4 Pretendard-Regular;
 }
 
@@ -106,6 +105,7 @@ select {
 }
 
 progress {
+  display: block;
   width: 100%;
   margin-top: 8px;
   accent-color: var(--primary);
@@ -165,7 +165,7 @@ progress {
 
 .hint,
 dt {
-  margin-top: 4px;
+  margin-top: 8px;
   color: var(--text-secondary);
   font-size: 13px;
 }

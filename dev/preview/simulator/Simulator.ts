@@ -14,6 +14,13 @@ import { TrackPlayer } from './TrackPlayer';
 
 export const TICK_INTERVAL_MS = 50;
 
+declare global {
+  interface Window {
+    /** Set on the top-level page. The app's iframe reads it through `window.parent`. */
+    simulator?: Simulator;
+  }
+}
+
 export interface SystemState {
   foregroundScreen: 'app' | 'lockScreen' | 'settings';
   /** Identifies the app's process. A new value restarts the app; null means that it is not running. */

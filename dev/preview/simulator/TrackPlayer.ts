@@ -5,6 +5,8 @@ import type { SimulatedClock } from './SimulatedClock';
 
 const STATIONARY_FIX_INTERVAL_MS = 1_000;
 const STATIONARY_READING = { accuracyM: 5, altitudeM: null, speedMps: 0 };
+/** Playback skips a longer interval between two fixes, such as a night. */
+const MAX_WAIT_MS = 10 * 60_000;
 /** Bounds the fixes that the app has received but not yet committed. */
 export const MAX_FIXES_PER_TICK = 50;
 
@@ -84,7 +86,8 @@ export class TrackPlayer {
     let playedCount = startIndex;
     for (const fix of fixes.slice(startIndex, startIndex + MAX_FIXES_PER_TICK)) {
       const timeMs = fix.timeMs + this.trackOffsetMs;
-      this.clock.advanceTo(Math.min(timeMs, targetTimeMs));
+      const isLongWait = timeMs - targetTimeMs > MAX_WAIT_MS;
+      this.clock.advanceTo(isLongWait ? timeMs : Math.min(timeMs, targetTimeMs));
       if (timeMs > targetTimeMs) break;
       this.settings.updateState({ position: { lat: fix.lat, lng: fix.lng } });
       this.emitFix({ ...fix, timeMs });

@@ -12,6 +12,8 @@ import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
+const BORDER_ALPHA_HEX = '33';
+
 export interface BannerProps {
   title: string;
   message?: string;
@@ -37,7 +39,12 @@ export function Banner({
   const { colors } = useTheme();
   const { color, container } = TONE_COLORS[tone];
   return (
-    <Row style={[styles.banner, { backgroundColor: colors[container] }, style]}>
+    <Row
+      style={[
+        styles.banner,
+        { backgroundColor: colors[container], borderColor: `${colors[color]}${BORDER_ALPHA_HEX}` },
+        style,
+      ]}>
       <Icon icon={icon} color={color} size={20} />
       <Column isFlexible gap="sm">
         <Column accessible role="alert" aria-live="polite" gap="xs">
@@ -72,7 +79,7 @@ export function Banner({
 
 // Negative margins let the 48 dp touch targets overlap the padding.
 const styles = StyleSheet.create({
-  banner: { alignItems: 'flex-start', padding: SPACING.md, borderRadius: RADII.md },
+  banner: { alignItems: 'flex-start', padding: SPACING.md, borderWidth: 1, borderRadius: RADII.md },
   action: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.md },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { margin: -SPACING.md },

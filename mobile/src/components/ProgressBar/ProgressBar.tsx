@@ -28,7 +28,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { alignSelf: 'stretch', borderRadius: RADII.pill, backgroundColor: colors.divider },
+  track: { alignSelf: 'stretch', borderRadius: RADII.pill, backgroundColor: colors.track },
   fill: {
     minWidth: SPACING.sm,
     height: SPACING.sm,

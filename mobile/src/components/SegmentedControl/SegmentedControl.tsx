@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  track: { padding: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.divider },
+  track: { padding: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.track },
   segment: {
     flex: 1,
     flexDirection: 'row',

@@ -11,7 +11,10 @@ import { parseErrorCode } from '../../store/errorCodes';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { useDialogs } from '../Dialog';
 import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
+import { IconTile } from '../IconTile';
+import { Touchable } from '../Touchable';
+
+const RETRY_ICON_SIZE = 32;
 
 export interface SyncIndicatorProps {
   record: RecordSyncState & { id: string };
@@ -31,12 +34,12 @@ function RetryButton({ record }: SyncIndicatorProps): ReactElement {
     if (shouldRetry) await sync.retryRecord(record.id);
   });
   return (
-    <IconButton
-      icon={RotateCw}
-      variant="danger"
-      label={t('common.syncState.showError')}
+    <Touchable
+      aria-label={t('common.syncState.showError')}
       onPress={explainError}
-    />
+      style={styles.button}>
+      <IconTile icon={RotateCw} tone="error" size={RETRY_ICON_SIZE} />
+    </Touchable>
   );
 }
 
@@ -57,5 +60,10 @@ export function SyncIndicator({ record }: SyncIndicatorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: (RETRY_ICON_SIZE - MIN_TOUCH_SIZE) / 2,
+  },
   container: { width: MIN_TOUCH_SIZE, alignItems: 'center', pointerEvents: 'none' },
 });

@@ -16,10 +16,10 @@ export function showToast(message: string, type: 'success' | 'error' = 'success'
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
+function ToastMessage({ type, text1, isVisible, hide }: ToastConfigParams<unknown>): ReactElement {
   const styles = useStyles();
   return (
-    <Row aria-hidden={!isVisible} gap="md" style={styles.toast}>
+    <Row aria-hidden={!isVisible} onTouchEnd={() => hide()} gap="md" style={styles.toast}>
       <Icon icon={type === 'error' ? CircleAlert : CircleCheck} color="background" />
       <AppText variant="label" color="background">
         {text1}

@@ -4,8 +4,8 @@ export const ko = {
   attached: '확정서를 첨부했습니다',
   empty: {
     title: '아직 확정서가 없습니다',
-    guide: '사무실에서 확정서를 보내면 인터넷에 연결될 때 자동으로 받습니다.',
-    staff: 'PDF, JPG, PNG 파일을 20 MB까지 첨부할 수 있습니다.',
+    guide: '사무실에서 확정서를 보내면\n인터넷에 연결될 때 자동으로 받습니다.',
+    staff: 'PDF, JPG, PNG 파일을\n20 MB까지 첨부할 수 있습니다.',
   },
   availableOffline: '오프라인에서 볼 수 있음',
   downloading: '받는 중',
@@ -17,7 +17,7 @@ export const ko = {
   remove: {
     action: '확정서 삭제',
     title: '확정서를 삭제할까요?',
-    message: '‘{{title}}’ 파일이 이 휴대폰과 서버에서 삭제됩니다. 되돌릴 수 없습니다.',
+    message: '“{{title}}” 파일이 이 휴대폰과 서버에서 삭제됩니다. 되돌릴 수 없습니다.',
   },
 };
 

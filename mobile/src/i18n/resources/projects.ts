@@ -5,7 +5,7 @@ export const ko = {
   pinCount: '핀 {{count}}개',
   empty: {
     title: '아직 프로젝트가 없습니다',
-    message: '투어마다 프로젝트를 만들어 경로와 핀을 기록하세요. 인터넷이 없어도 됩니다.',
+    message: '프로젝트를 만들어 경로와 핀을 기록하세요.\n인터넷이 없어도 됩니다.',
   },
   noMatch: { title: '이 상태의 프로젝트가 없습니다', showAll: '전체 보기' },
   restore: {

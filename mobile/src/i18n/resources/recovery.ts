@@ -1,6 +1,6 @@
 export const ko = {
   title: '화면을 표시하지 못했습니다',
-  message: '저장된 기록은 안전합니다. 경로를 기록하던 중이었다면 기록은 계속되고 있습니다.',
+  message: '저장된 기록은 안전합니다.\n진행 중인 경로 기록도 멈추지 않습니다.',
   reload: '화면 다시 열기',
   launchFailed: '앱을 시작하지 못했습니다',
   keepInstalled:

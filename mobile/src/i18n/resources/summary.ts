@@ -16,7 +16,7 @@ export const ko = {
   showOnMap: '{{day}}, {{distance}}, 지도에서 보기',
   empty: {
     title: '아직 기록이 없습니다',
-    message: '경로를 기록하거나 핀을 추가하면 날짜별 요약이 여기에 표시됩니다.',
+    message: '경로를 기록하거나 핀을 추가하면\n날짜별 요약이 여기에 표시됩니다.',
   },
   export: {
     title: '내보내기',
@@ -25,7 +25,7 @@ export const ko = {
     submit: '파일 만들어 공유',
     running: '파일을 만드는 중',
     offlineHint: '인터넷이 없어도 파일을 만들 수 있습니다.',
-    emptyMessage: '경로를 기록하거나 핀을 추가하면 파일로 내보낼 수 있습니다.',
+    emptyMessage: '경로를 기록하거나 핀을 추가하면\n파일로 내보낼 수 있습니다.',
     noPins: '이 기간에는 핀이 없습니다',
     formats: {
       gpx: { title: '경로와 핀 (GPX)', description: '지도 앱이나 GPS 기기에서 열 수 있습니다' },

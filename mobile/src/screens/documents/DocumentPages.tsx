@@ -32,5 +32,5 @@ export function DocumentPages({ title, mimeType, file }: DocumentPagesProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  viewport: { flex: 1, marginTop: SPACING.xs, overflow: 'hidden', backgroundColor: colors.divider },
+  viewport: { flex: 1, marginTop: SPACING.xs, overflow: 'hidden', backgroundColor: colors.track },
 }));

@@ -9,6 +9,7 @@ import { ScreenScrollView } from '../../components/Screen';
 import { useListDocumentsQuery } from '../../store/documentApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsStaff } from '../../store/sessionSlice';
+import { SPACING } from '../../theme';
 import { DocumentCard } from './DocumentCard';
 import { useDocumentActions } from './useDocumentActions';
 
@@ -40,7 +41,7 @@ export function DocumentsTab({ projectId }: DocumentsTabProps): ReactElement {
     );
   }
   return (
-    <ScreenScrollView>
+    <ScreenScrollView contentContainerStyle={{ gap: SPACING.md }}>
       {query.data.map(document => (
         <DocumentCard
           key={document.id}

@@ -70,7 +70,7 @@ export function ProjectForm({ project }: ProjectFormProps): ReactElement {
               maxLength={MAX_PROJECT_NAME_LENGTH}
               error={fieldState.error && t('projects.form.nameRequired')}
               autoFocus={!project}
-              enterKeyHint="done"
+              returnKeyType="done"
             />
           )}
         />

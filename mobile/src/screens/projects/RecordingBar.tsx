@@ -25,13 +25,18 @@ interface ProjectBarProps {
   projectId: string;
   today: string;
   isRecording: boolean;
+  isStalled: boolean;
 }
 
 /** The only part of the home tabs that renders on a new fix. */
-function RecordingStatus({ projectId, today, isRecording }: ProjectBarProps): ReactElement {
+function RecordingStatus({
+  projectId,
+  today,
+  isRecording,
+  isStalled,
+}: ProjectBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const isStalled = useAppSelector(state => state.recording.stall !== null);
   const totals = selectRouteTotals(useRouteSummary(projectId).data, today);
   const statusText = [
     t(`common.status.${isRecording ? 'recording' : 'paused'}`),
@@ -57,7 +62,7 @@ function RecordingStatus({ projectId, today, isRecording }: ProjectBarProps): Re
 }
 
 function ProjectBar(props: ProjectBarProps): ReactElement | null {
-  const { projectId, isRecording } = props;
+  const { projectId, isRecording, isStalled } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
@@ -69,7 +74,7 @@ function ProjectBar(props: ProjectBarProps): ReactElement | null {
   );
   if (!project) return null;
   return (
-    <Row style={[styles.bar, isRecording ? styles.recording : styles.paused]}>
+    <Row style={[styles.bar, isRecording && !isStalled ? styles.active : styles.inactive]}>
       <Touchable onPress={openProject} style={styles.summary}>
         <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
           {project.name}
@@ -100,11 +105,17 @@ function ProjectBar(props: ProjectBarProps): ReactElement | null {
 export function RecordingBar(): ReactElement | null {
   const today = useToday();
   const recordingProjectId = useAppSelector(state => state.recording.projectId);
+  const isStalled = useAppSelector(state => state.recording.stall !== null);
   const { data: resumableProjectId } = useGetResumableProjectIdQuery(today);
   const projectId = recordingProjectId ?? resumableProjectId;
   if (!projectId) return null;
   return (
-    <ProjectBar projectId={projectId} today={today} isRecording={recordingProjectId !== null} />
+    <ProjectBar
+      projectId={projectId}
+      today={today}
+      isRecording={recordingProjectId !== null}
+      isStalled={isStalled}
+    />
   );
 }
 
@@ -114,7 +125,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: RADII.map,
     boxShadow: shadows.floating,
   },
-  recording: { backgroundColor: colors.primaryContainer },
-  paused: { backgroundColor: colors.warningContainer },
+  active: { backgroundColor: colors.primaryContainer },
+  inactive: { backgroundColor: colors.warningContainer },
   summary: { flex: 1, justifyContent: 'center', gap: 2, paddingLeft: SPACING.lg },
 }));

@@ -51,7 +51,10 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: jest.fn(async ({ service }) => items.delete(service)),
   };
 });
-jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'mn' }] }));
+jest.mock('react-native-localize', () => ({
+  getTimeZone: jest.fn(() => 'Asia/Ulaanbaatar'),
+  getLocales: () => [{ languageCode: 'mn' }],
+}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-pdf-thumbnail', () => ({ generate: jest.fn() }));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));

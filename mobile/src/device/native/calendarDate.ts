@@ -1,9 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-/** Returns local midnight. `new Date(date)` would return midnight in UTC. */
+/** Returns local noon, which is the same day for the picker even if Hermes has a stale time zone. */
 export function parseCalendarDate(date: string): Date {
-  return parseISO(date);
+  return parseISO(`${date}T12:00`);
 }
 
 /** Uses local time. `toISOString` would give the previous day before 08:00 in Ulaanbaatar. */

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { DeviceServices } from '../deviceServices';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { authorizationBrowser } from './authorizationBrowser';
+import { createClock } from './clock';
 import { readConfiguration } from './configuration';
 import { createCrashReporter } from './crashReporter';
 import { documentPicker } from './documentPicker';
@@ -22,7 +23,7 @@ import { pdfRenderer } from './pdfRenderer';
 import { androidPermissions, iosPermissions } from './permissions';
 import { shareSheet } from './shareSheet';
 import { sqlite } from './sqlite';
-import { appState, clock, locale, timers } from './system';
+import { appState, locale, timers } from './system';
 import { tokenStorage } from './tokenStorage';
 
 /** Registers process-wide handlers, so only the entry point calls it, once. */
@@ -33,7 +34,7 @@ export function createNativeDeviceServices(): DeviceServices {
     // Created first, so that it reports a failure of any later initialization.
     crashReporter: createCrashReporter(sentryDsn),
     configuration,
-    clock,
+    clock: createClock(),
     timers,
     locale,
     appState,

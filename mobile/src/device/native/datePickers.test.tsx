@@ -13,7 +13,7 @@ const props = {
   onConfirm: jest.fn(),
   onCancel: jest.fn(),
 };
-const expectedDates = { value: new Date(2026, 8, 2), minimumDate: new Date(2026, 8, 1) };
+const expectedDates = { value: new Date(2026, 8, 2, 12), minimumDate: new Date(2026, 8, 1, 12) };
 
 test('Android opens one dialog with translated buttons and closes it on unmount', () => {
   render(<AndroidDatePicker {...props} />);

@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import Config from 'react-native-config';
 import { readConfiguration } from './configuration';
 import { createNetworkState } from './networkState';
-import { appState, clock } from './system';
+import { appState } from './system';
 
 function changeAppState(status: AppStateStatus) {
   AppState.currentState = status;
@@ -26,11 +26,6 @@ test('reads blank optional settings as null and removes trailing slashes from AP
 test('names API_URL when the build has no configuration', () => {
   delete Config.API_URL;
   expect(readConfiguration).toThrow('API_URL is not set');
-});
-
-test('reports a positive UTC offset east of Greenwich', () => {
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(-480);
-  expect(clock.getUtcOffsetMinutes(0)).toBe(480);
 });
 
 test('an iOS permission prompt does not count as leaving the foreground', () => {

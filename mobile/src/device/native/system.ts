@@ -1,15 +1,6 @@
 import { AppState as ReactNativeAppState } from 'react-native';
 import { getLocales } from 'react-native-localize';
-import type { AppState, Clock, DeviceLocale, Timers } from '../system';
-
-/** React Native defines this global but does not declare its type. */
-declare const performance: { now(): number };
-
-export const clock: Clock = {
-  getTimeMs: () => Date.now(),
-  getMonotonicTimeMs: () => performance.now(),
-  getUtcOffsetMinutes: timeMs => -new Date(timeMs).getTimezoneOffset(),
-};
+import type { AppState, DeviceLocale, Timers } from '../system';
 
 export const timers: Timers = {
   scheduleTimeout(callback, delayMs) {

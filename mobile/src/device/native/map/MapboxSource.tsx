@@ -5,7 +5,9 @@ import { memo, type ComponentProps, type ComponentType, type ReactElement } from
 import type { MapFeaturePress, MapLayer, MapSource } from '../../map';
 import { convertToPosition } from './coordinates';
 
-type LayerProps = Pick<ComponentProps<typeof LineLayer>, 'id' | 'filter'> & { style: object };
+type LayerProps = Pick<ComponentProps<typeof LineLayer>, 'id' | 'sourceID' | 'filter'> & {
+  style: object;
+};
 
 const LAYER_COMPONENTS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
   line: LineLayer,

@@ -41,14 +41,12 @@ test('rejects for another picker error, which the library resolves with', async 
 
 test('resizes from a file URI at quality 80, without metadata or upscaling', async () => {
   const output = { path: '/cache/output.JPEG', width: 1920, height: 1440 };
-  jest
-    .mocked(NativeImageResizer.createResizedImage)
-    .mockResolvedValue({
-      ...output,
-      uri: 'file:///cache/output.JPEG',
-      name: 'output.JPEG',
-      size: 1,
-    });
+  jest.mocked(NativeImageResizer.createResizedImage).mockResolvedValue({
+    ...output,
+    uri: 'file:///cache/output.JPEG',
+    name: 'output.JPEG',
+    size: 1,
+  });
   expect(await imageResizer.resizeImage('/cache/1.jpg', { maxEdgePx: 1920, quality: 0.8 })).toEqual(
     output,
   );

@@ -6,7 +6,7 @@ import type { MapFeaturePress, MapLayer, MapSource } from '../../map';
 import { convertToPosition } from './coordinates';
 
 type LayerProps = Pick<ComponentProps<typeof LineLayer>, 'id' | 'sourceID' | 'filter'> & {
-  style: object;
+  style?: object;
 };
 
 const LAYER_COMPONENTS: Record<MapLayer['type'], ComponentType<LayerProps>> = {

@@ -1,15 +1,15 @@
 import { CircleLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { camelCase, mapKeys } from 'es-toolkit';
 import type { Feature } from 'geojson';
-import { memo, type ComponentProps, type ComponentType, type ReactElement } from 'react';
+import { memo, type ComponentProps, type JSXElementConstructor, type ReactElement } from 'react';
 import type { MapFeaturePress, MapLayer, MapSource } from '../../map';
 import { convertToPosition } from './coordinates';
 
-type LayerProps = Pick<ComponentProps<typeof LineLayer>, 'id' | 'sourceID' | 'filter'> & {
-  style?: object;
+type LayerProps = Pick<ComponentProps<typeof LineLayer>, 'id' | 'filter'> & {
+  style: object;
 };
 
-const LAYER_COMPONENTS: Record<MapLayer['type'], ComponentType<LayerProps>> = {
+const LAYER_COMPONENTS: Record<MapLayer['type'], JSXElementConstructor<LayerProps>> = {
   line: LineLayer,
   circle: CircleLayer,
   symbol: SymbolLayer,

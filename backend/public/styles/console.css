@@ -125,7 +125,7 @@
   }
 }
 
-@media (min-width: 72rem) {
+@media (min-width: 80rem) {
   .console {
     grid-template-columns: 16rem minmax(0, 1fr);
     gap: 24px;

@@ -68,7 +68,7 @@
   }
 }
 
-@media (min-width: 72rem) {
+@media (min-width: 80rem) {
   .sidebar {
     position: sticky;
     top: 16px;

@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { Body, Controller, Header, Headers, HttpCode, Post, UseFilters } from '@nestjs/common';
+import { Body, Controller, Headers, HttpCode, Post, UseFilters } from '@nestjs/common';
 import {
   ApiBadRequestResponse,
   ApiConsumes,
@@ -33,7 +33,6 @@ export class TokensController {
 
   @Post('token')
   @HttpCode(200)
-  @Header('Cache-Control', 'no-store')
   @ApiOperation({ summary: 'Exchange an authorization code or a refresh token for new tokens' })
   @ApiOkResponse({ type: TokenResponseDto })
   exchangeGrant(

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { MAX_FILE_BYTES } from '@ovoo/core';
-import { json, urlencoded, type ErrorRequestHandler } from 'express';
+import { urlencoded, type ErrorRequestHandler } from 'express';
 import hbs from 'hbs';
 import { Configuration } from '../config/configuration';
 import { DatabaseService } from '../database/database.service';
@@ -46,8 +46,6 @@ export function configurePages(application: NestExpressApplication): void {
   application.use(
     ['/oauth', '/account', CONSOLE_PATH],
     urlencoded({ extended: false, limit: MAX_FORM_BYTES }),
-    // The API's parser would accept a far larger body from an anonymous client.
-    json({ limit: MAX_FORM_BYTES }),
   );
   // The locals are set again because the session holds the console's language.
   application.use(

@@ -32,6 +32,5 @@ export function setPageLocals(request: Request, response: Response, next: NextFu
       url: createQueryUrl(query, { ui_locales: locale }),
     })),
   });
-  response.set('Cache-Control', 'no-store');
   next();
 }

@@ -16,6 +16,7 @@ const BUTTON_STRIDE = MIN_TOUCH_SIZE + SPACING.sm;
 const MIN_WINDOW_HEIGHT = 178;
 /** The space that the base map's logo occupies below the scale bar. */
 const ATTRIBUTION_HEIGHT = 26;
+const CARD_CLEARANCE = 104 + ATTRIBUTION_HEIGHT;
 const WINDOW_INSETS = { top: SPACING.md, right: SPACING.md, bottom: SPACING.md, left: SPACING.md };
 
 export interface MapCanvasProps
@@ -32,7 +33,7 @@ export interface MapCanvasProps
   topRight?: ReactNode;
   /** Above the zoom control, or beside it when the map is too short. */
   buttons: readonly IconButtonProps[];
-  /** At the bottom edge. It covers the controls of a window, which has no space for both. */
+  /** At the bottom edge. It covers the controls when the map is too short for both. */
   card?: ReactNode;
 }
 
@@ -54,7 +55,7 @@ export function MapCanvas({
   const { camera } = cameraController;
   const insets = fullScreenInsets ?? WINDOW_INSETS;
   const [{ height }, handleLayout] = useLayoutSize();
-  const isShort = height < MIN_WINDOW_HEIGHT + buttons.length * BUTTON_STRIDE;
+  const spareHeight = height - MIN_WINDOW_HEIGHT - buttons.length * BUTTON_STRIDE;
 
   const stepDegrees = getGraticuleStepDegrees(camera.zoom);
   const columnIndex = Math.round(camera.center.lng / stepDegrees);
@@ -92,14 +93,18 @@ export function MapCanvas({
           <View style={styles.scaleBar}>
             <ScaleBar camera={camera} />
           </View>
-          <View style={[styles.buttons, isShort && styles.buttonRow]}>
+          <View style={[styles.buttons, spareHeight < 0 && styles.buttonRow]}>
             {buttons.map(button => (
               <IconButton key={button.label} variant="floating" {...button} />
             ))}
             <ZoomControl zoom={camera.zoom} onChange={cameraController.changeZoom} />
           </View>
         </View>
-        {!!card && <View style={fullScreenInsets ? styles.card : styles.coveringCard}>{card}</View>}
+        {!!card && (
+          <View style={spareHeight < CARD_CLEARANCE ? styles.coveringCard : styles.card}>
+            {card}
+          </View>
+        )}
       </View>
     </View>
   );

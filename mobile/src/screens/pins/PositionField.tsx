@@ -33,6 +33,8 @@ import { SPACING } from '../../theme';
 import { useRouteSources } from '../map/useProjectSources';
 
 const EDITOR_ZOOM = 15;
+const MIN_HEIGHT = 216;
+const WINDOW_HEIGHT_FRACTION = 0.27;
 
 /** Five decimals resolve about 1 m. */
 function PositionCaption({ lat, lng }: Position): ReactElement {
@@ -122,7 +124,12 @@ export const PositionField = memo(function PositionField({
   ]);
 
   return (
-    <Column gap="sm" style={[styles.field, { minHeight: windowHeight / 3 }]}>
+    <Column
+      gap="sm"
+      style={[
+        styles.field,
+        { minHeight: Math.max(MIN_HEIGHT, windowHeight * WINDOW_HEIGHT_FRACTION) },
+      ]}>
       <MapCanvas
         accessibilityLabel={t('pins.position.map')}
         sources={sources}

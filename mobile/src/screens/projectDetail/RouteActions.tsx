@@ -4,16 +4,19 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Stack';
 import { useRecordingControls } from '../../hooks/useRecordingControls';
+import { useDeviceServices } from '../../hooks/useServices';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { SPACING } from '../../theme';
 import { useIsRecordingOnDevice } from '../map/useLatestFix';
 import { ActionTile } from './ActionTile';
 import type { ProjectDayProps } from '../map/useProjectDay';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function RouteActions({
   status,
@@ -23,6 +26,15 @@ export function RouteActions({
   const navigation = useRootNavigation();
   const controls = useRecordingControls(projectId);
   const isRecording = useIsRecordingOnDevice(projectId);
+  const { timers } = useDeviceServices();
+  const [isPauseDisabled, setIsPauseDisabled] = useState(false);
+
+  // Pause replaces Start at the same position, so the second tap of a double tap would pause.
+  function startRecording(): void {
+    setIsPauseDisabled(true);
+    timers.scheduleTimeout(() => setIsPauseDisabled(false), DOUBLE_TAP_INTERVAL_MS);
+    controls.startRecording();
+  }
 
   function renderMainAction(): ReactElement {
     if (status === 'ended') {
@@ -40,6 +52,7 @@ export function RouteActions({
         icon={Pause}
         variant="primary"
         label={t('projectDetail.controls.pause')}
+        isDisabled={isPauseDisabled}
         onPress={controls.pauseRecording}
       />
     ) : (
@@ -48,7 +61,7 @@ export function RouteActions({
         variant="primary"
         label={t(`projectDetail.controls.${status === 'draft' ? 'start' : 'resume'}`)}
         isDisabled={controls.isStarting}
-        onPress={controls.startRecording}
+        onPress={startRecording}
       />
     );
   }

@@ -22,8 +22,8 @@ import { RouteErrorNotice } from './RouteErrorNotice';
 import { RouteFigures } from './RouteFigures';
 
 const FIT_PADDING = { top: 64, right: 84, bottom: 84, left: 32 };
-/** A short window gives the scale bar's margin to the route. */
-const COMPACT_FIT_PADDING = { ...FIT_PADDING, top: 56, bottom: 32 };
+/** In a short window the route is beside the scale bar, not above it. */
+const COMPACT_FIT_PADDING = { ...FIT_PADDING, top: 56, bottom: 32, left: 88 };
 const MAX_COMPACT_WINDOW_HEIGHT = 720;
 
 /** The map takes the height that the notices leave. The actions never scroll out of reach. */

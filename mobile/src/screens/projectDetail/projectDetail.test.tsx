@@ -39,6 +39,18 @@ describe('recording controls', () => {
     expect(screen.getByLabelText('핀 추가')).toBeOnTheScreen();
   });
 
+  test('regression 14: the second tap of a double tap on Start does not reach Pause', async () => {
+    const { phone } = await createProjectScenario();
+    await openProject(phone);
+    await phone.press('기록 시작');
+    await phone.press('일시정지');
+    expect(phone.device.location.watcherCount).toBe(1);
+
+    await phone.runAction(() => phone.device.advanceTime(500));
+    await phone.press('일시정지');
+    expect(phone.device.location.watcherCount).toBe(0);
+  });
+
   test('starting a second project asks to pause the first', async () => {
     const { phone, projectId } = await createProjectScenario({ isRecording: true });
     const { id: secondProjectId } = await phone.createProject({ name: 'Terelj' });

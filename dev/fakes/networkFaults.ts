@@ -32,11 +32,11 @@ export function createApiErrorFault(
 const FAULT_HANDLERS = {
   timeout: ({ waitFor }) => waitFor(new Promise<never>(() => undefined)),
   lost_request: () => Promise.reject(new Error('The connection was reset before the request')),
-  async lost_response({ sendRequest }): Promise<never> {
+  lost_response: async ({ sendRequest }) => {
     await sendRequest();
     throw new Error('The connection was reset before the response');
   },
-  async duplicate({ sendRequest }): Promise<WireResponse> {
+  duplicate: async ({ sendRequest }) => {
     await sendRequest();
     return sendRequest();
   },
@@ -44,8 +44,7 @@ const FAULT_HANDLERS = {
   captive_portal: createResponseFault(200, '<!doctype html><title>Wi-Fi sign-in</title>'),
 } satisfies Record<string, FaultHandler>;
 
-export type NetworkFaultName = keyof typeof FAULT_HANDLERS;
-export type NetworkFault = NetworkFaultName | FaultHandler;
+export type NetworkFault = keyof typeof FAULT_HANDLERS | FaultHandler;
 
 export function applyFault(fault: NetworkFault, context: FaultContext): Promise<WireResponse> {
   return (typeof fault === 'string' ? FAULT_HANDLERS[fault] : fault)(context);

@@ -1,9 +1,9 @@
-import sharp from 'sharp';
+import sharp, { type Color } from 'sharp';
 
 interface ImageOptions {
   width?: number;
   height?: number;
-  color?: sharp.Color;
+  color?: Color;
 }
 
 function createImage({ width = 64, height = 48, color = '#c8a165' }: ImageOptions) {

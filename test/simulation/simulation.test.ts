@@ -1,7 +1,8 @@
 import { mergeWith } from 'es-toolkit';
 import fc from 'fast-check';
 import { z } from 'zod';
-import { runScenario, scenarioArbitrary } from './scenario';
+import { runScenario } from './runScenario';
+import { scenarioArbitrary } from './scenarioArbitrary';
 import { setUpSimulatedServer } from './SimulatedServer';
 
 const { SIMULATION_SCENARIO_COUNT: scenarioCount, SIMULATION_SEED: seed } = z

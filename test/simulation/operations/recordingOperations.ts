@@ -54,23 +54,24 @@ function createFix(timeMs: number) {
   return { lat, localDate, recordedAt: new Date(timeMs).toISOString() };
 }
 
-/** Emits `burstCount` bursts of fixes, 30 s of device time apart. A large burst fills several batches. */
+/** Emits `burstCount` bursts of fixes, `intervalMs` apart. A large burst fills several batches. */
 export const emitFixes = defineOperation(
   12,
   {
+    intervalMs: fc.constantFrom(1_000, 1_000, 45_000),
     burstCount: fc.integer({ min: 2, max: 6 }),
     burstSize: fc.oneof(
       { weight: 30, arbitrary: fc.constant(1) },
       { weight: 1, arbitrary: fc.constant(180) },
     ),
   },
-  async ({ simulation, phone }, { burstCount, burstSize }) => {
+  async ({ simulation, phone }, { intervalMs, burstCount, burstSize }) => {
     const { device, expectedReplica: replica } = phone;
     const projectId = replica?.expectedRecordingId;
     const fixes: ReturnType<typeof createFix>[] = [];
     let requiredCount = 0;
     for (let burstIndex = 0; burstIndex < burstCount; burstIndex++) {
-      await device.advanceTime(FIX_INTERVAL_MS);
+      await device.advanceTime(intervalMs);
       for (let fixIndex = 0; fixIndex < burstSize; fixIndex++) {
         const timeMs = (simulation.gpsTimeMs += FIX_INTERVAL_MS);
         const fix = createFix(timeMs);

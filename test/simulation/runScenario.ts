@@ -1,31 +1,9 @@
-import fc from 'fast-check';
 import { checkAcknowledgements } from './checkAcknowledgements';
 import { checkConvergence } from './checkConvergence';
 import { checkInvariants } from './checkInvariants';
-import * as contentOperations from './operations/contentOperations';
-import * as deviceOperations from './operations/deviceOperations';
-import * as faultOperations from './operations/faultOperations';
-import * as projectOperations from './operations/projectOperations';
-import * as recordingOperations from './operations/recordingOperations';
+import { OPERATIONS, type Step } from './operations';
 import type { SimulatedServer } from './SimulatedServer';
 import { Simulation } from './Simulation';
-
-const OPERATIONS = {
-  ...projectOperations,
-  ...recordingOperations,
-  ...contentOperations,
-  ...deviceOperations,
-  ...faultOperations,
-};
-type Operations = typeof OPERATIONS;
-
-export type Step = {
-  [Name in keyof Operations]: [
-    phoneIndex: number,
-    name: Name,
-    parameters: Parameters<Operations[Name]['run']>[1],
-  ];
-}[keyof Operations];
 
 /** Both phones hold one project with a pin, so that the generated steps produce conflicts. */
 const SHARED_PROJECT_STEPS: Step[] = [
@@ -35,19 +13,6 @@ const SHARED_PROJECT_STEPS: Step[] = [
   [1, 'signIn', { userIndex: 0 }],
   [0, 'backUpServer', {}],
 ];
-
-const stepArbitrary = fc.oneof(
-  ...Object.entries(OPERATIONS).map(([name, { weight, arbitraries }]) => ({
-    weight,
-    arbitrary: fc.tuple(
-      fc.nat(1),
-      fc.constant(name),
-      fc.record<object>(arbitraries, { noNullPrototype: true }),
-    ),
-  })),
-) as fc.Arbitrary<Step>;
-
-export const scenarioArbitrary = fc.noBias(fc.array(stepArbitrary, { maxLength: 80, size: 'max' }));
 
 export async function runScenario(server: SimulatedServer, steps: Step[]) {
   const simulation = await Simulation.create(server);

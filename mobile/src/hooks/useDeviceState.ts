@@ -1,9 +1,20 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useDeviceServices } from './useServices';
 
+/** A change in the background renders the caller only on return to the foreground. */
 export function useIsConnected(): boolean {
-  const { network } = useDeviceServices();
-  const subscribe = useCallback((listener: () => void) => network.subscribe(listener), [network]);
+  const { network, appState } = useDeviceServices();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [network, appState].map(source =>
+        source.subscribe(() => {
+          if (appState.isForeground()) listener();
+        }),
+      );
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    [network, appState],
+  );
   return useSyncExternalStore(subscribe, () => network.isConnected());
 }
 

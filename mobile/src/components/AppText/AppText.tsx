@@ -2,6 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPOGRAPHY, useTheme, type ColorName, type TextVariant } from '../../theme';
 
+/** Like the platforms' own type scales, large text grows less, so a long word still fits a line. */
+const MAX_FONT_SIZE_MULTIPLIERS: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -22,6 +29,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[variant]}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

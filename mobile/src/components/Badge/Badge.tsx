@@ -20,7 +20,7 @@ export function Badge({ label, tone, icon, children }: BadgeProps): ReactElement
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[container] }]}>
       {icon ? <Icon icon={icon} color={color} size={14} /> : children}
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </Row>

@@ -24,21 +24,15 @@ const ICONS_BY_NAME = {
 export interface CategoryIconProps {
   categoryId: CategoryId;
   size?: number;
-  isFilled?: boolean;
 }
 
 export function getCategoryIcon(categoryId: CategoryId): LucideIcon {
   return ICONS_BY_NAME[CATEGORIES[categoryId].icon];
 }
 
-export function CategoryIcon({ categoryId, size, isFilled }: CategoryIconProps): ReactElement {
-  const { colors, categoryColors } = useTheme();
-  const palette = categoryColors[categoryId];
+export function CategoryIcon({ categoryId, size }: CategoryIconProps): ReactElement {
+  const { categoryColors } = useTheme();
   return (
-    <IconTile
-      icon={getCategoryIcon(categoryId)}
-      size={size}
-      palette={isFilled ? { color: colors.onPrimary, container: palette.color } : palette}
-    />
+    <IconTile icon={getCategoryIcon(categoryId)} size={size} palette={categoryColors[categoryId]} />
   );
 }

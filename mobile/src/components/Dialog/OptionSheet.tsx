@@ -11,8 +11,7 @@ import { Column } from '../Stack';
 import { Touchable } from '../Touchable';
 import { Overlay } from './Overlay';
 
-export interface SheetOption<Value> extends SelectOption<Value> {
-  description?: string;
+interface SheetOption<Value> extends SelectOption<Value> {
   isDestructive?: boolean;
 }
 
@@ -50,11 +49,6 @@ export function OptionSheet<Value>({
           <AppText variant="rowTitle" color={color} numberOfLines={2}>
             {option.label}
           </AppText>
-          {!!option.description && (
-            <AppText variant="caption" color="textSecondary">
-              {option.description}
-            </AppText>
-          )}
         </Column>
         {isSelected && <Icon icon={Check} color="primary" />}
       </Touchable>

@@ -1,2 +1,1 @@
 export * from './DialogProvider';
-export type { SheetOption } from './OptionSheet';

@@ -38,8 +38,14 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  track: { padding: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.track },
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    padding: SPACING.xs,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.surface,
+  },
   segment: {
     flex: 1,
     flexDirection: 'row',
@@ -49,5 +55,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.primaryContainer },
 }));

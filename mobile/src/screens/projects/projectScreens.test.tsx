@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { createSignedInPhone } from '../../../test/createTestPhone';
 import { createScreenPhone, renderScreenPhone } from '../../../test/screens/createScreenPhone';
 import { getViewProps } from '../../../test/screens/fakeViews';
@@ -10,6 +11,12 @@ function listRowLabels() {
 
 function getListProps() {
   return screen.UNSAFE_root.findAll(node => 'onEndReached' in node.props)[0].props;
+}
+
+/** The tab navigator commits once more after two chained real timers, of 16 ms and 32 ms. */
+async function waitForTabTransition() {
+  await setTimeout(50);
+  await setTimeout(50);
 }
 
 async function pickDate(phone: ScreenPhone, fieldLabel: RegExp, date: string) {
@@ -105,6 +112,7 @@ describe('recording bar', () => {
     await phone.user.recorder.start(project.id);
     await phone.device.emitFixes([{ lat: 43.57 }, { lat: 43.571 }]);
     await phone.render();
+    await phone.runAction(waitForTabTransition);
     const listProps = getListProps();
 
     await phone.runAction(() => phone.device.emitFixes([{ lat: 43.572 }]));
@@ -114,10 +122,12 @@ describe('recording bar', () => {
     await phone.runAction(() => phone.device.setForeground(false));
     const { commitCount } = phone;
     await phone.runAction(() => phone.device.emitFixes([{ lat: 43.573 }, { lat: 43.574 }]));
+    await phone.runAction(() => phone.setConnected(true));
     expect(phone.commitCount).toBe(commitCount);
 
     await phone.runAction(() => phone.device.setForeground(true));
     expect(screen.getByText(/오늘 0.4 km/)).toBeOnTheScreen();
+    expect(screen.queryByText('오프라인')).not.toBeOnTheScreen();
   });
 
   test('pauses and resumes, and disappears when a paused project is past its tour dates', async () => {

@@ -26,17 +26,12 @@ export function SignInScreen({ isSigningIn, notice }: SignInScreenProps): ReactE
   return (
     <Screen
       footer={
-        <>
-          <AppText variant="caption" color={isConnected ? 'textSecondary' : 'warning'} isCentered>
-            {t(isConnected ? 'signIn.audience' : 'signIn.offline')}
-          </AppText>
-          <Button
-            icon={LogIn}
-            label={t('signIn.submit')}
-            isLoading={isSigningIn}
-            onPress={() => void session.signIn()}
-          />
-        </>
+        <Button
+          icon={LogIn}
+          label={t('signIn.submit')}
+          isLoading={isSigningIn}
+          onPress={() => void session.signIn()}
+        />
       }>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <SignInIllustration />
@@ -55,11 +50,14 @@ export function SignInScreen({ isSigningIn, notice }: SignInScreenProps): ReactE
           />
         )}
         <LanguageControl />
+        <AppText variant="caption" color={isConnected ? 'textSecondary' : 'warning'} isCentered>
+          {t(isConnected ? 'signIn.audience' : 'signIn.offline')}
+        </AppText>
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.lg },
+  content: { paddingTop: SPACING.lg, paddingBottom: 0 },
 });

@@ -33,5 +33,11 @@ export const CategoryCounts = memo(function CategoryCounts({
 });
 
 const styles = StyleSheet.create({
-  item: { gap: 0, paddingLeft: SPACING.xs, paddingRight: SPACING.md, borderRadius: RADII.sm },
+  item: {
+    flexShrink: 1,
+    gap: 0,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.sm,
+  },
 });

@@ -81,7 +81,7 @@ export function DistanceChart({ days, onSelectDay }: DistanceChartProps): ReactE
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { justifyContent: 'center', gap: SPACING.xs },
+  row: { justifyContent: 'center', gap: SPACING.xs, paddingVertical: 6 },
   labels: { justifyContent: 'space-between' },
   track: { borderRadius: SPACING.xs, backgroundColor: colors.surfaceVariant },
   bar: { height: 14, borderRadius: SPACING.xs, backgroundColor: colors.routeLine },

@@ -22,7 +22,7 @@ export function TotalsCard({ totals, dayCount, pins }: TotalsCardProps): ReactEl
         <AppText variant="label" color="textSecondary">
           {t('summary.totalDistance')}
         </AppText>
-        <AppText variant="display" color="primary" isNumeric maxFontSizeMultiplier={1.3}>
+        <AppText variant="display" color="primary" isNumeric>
           {formatDistance(totals?.lengthM ?? 0)}
         </AppText>
         <GapNote gapLengthM={totals?.gapLengthM} />

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     borderRadius: RADII.card,
   },
-  actions: { padding: 6 },
+  actions: { gap: SPACING.sm, padding: 6 },
 });

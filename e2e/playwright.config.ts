@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
+    // Without a GPU, each frame of a camera animation costs about as much as a whole test step.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
     viewport: VIEWPORT,

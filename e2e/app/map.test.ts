@@ -1,3 +1,4 @@
+import { getCategoryLabel } from '@ovoo/core';
 import { getPointAt } from '../../dev/seed/RecordUploader';
 import { createStraightTrack } from '../support/createStraightTrack';
 import { expect, test } from '../support/fixtures';
@@ -77,4 +78,33 @@ test('regression 16: the first map, opened offline, draws 3 points and a pin on 
   await app.addPin('lodging', '');
 
   await expectMapToShow(app, ['route', 'lodging']);
+});
+
+test('outside recording, a pin is placed by a tap, moved by a drag and selected on the map', async ({
+  app,
+  page,
+  user,
+}) => {
+  const coordinates = app.getText(/^\d+\.\d+, \d+\.\d+$/);
+  const getLongitude = async () => Number((await coordinates.innerText()).split(', ')[1]);
+  await app.signIn(user);
+  await app.createProject(PROJECT_NAME);
+  await app.openProject(PROJECT_NAME);
+  await app.getButton(app.t('pins.addPin')).click();
+  await app.getRadio(getCategoryLabel('hazard', 'ko')).click();
+
+  await app.map.click();
+  const tappedLongitude = await getLongitude();
+  await app.map.locator('.maplibregl-marker').hover();
+  await page.mouse.down();
+  await app.map.hover({ position: { x: 60, y: 80 }, force: true });
+  await page.mouse.up();
+
+  await expect.poll(getLongitude).toBeLessThan(tappedLongitude);
+  await app.getButton(app.t('common.save')).click();
+  await app.getButton(app.t('map.fullScreen')).click();
+  await expect(app.getButton(app.t('common.close'))).toBeVisible();
+  await expectMapToShow(app, ['hazard']);
+  await app.map.click();
+  await expect(app.getRow(getCategoryLabel('hazard', 'ko'))).toBeVisible();
 });

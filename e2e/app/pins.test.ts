@@ -19,6 +19,7 @@ test('acceptance 5: a meal pin with 2 photos is on the map and in the pin list',
   ];
 
   await app.addPin('meal', 'lunch stop', { photos });
+  await app.panel.stopFixes();
 
   await expectMapToShow(app, ['meal']);
   await app.goBack();
@@ -32,7 +33,7 @@ test('acceptance 5: a meal pin with 2 photos is on the map and in the pin list',
         .evaluateAll((images: HTMLImageElement[]) => images.map(image => image.naturalWidth > 0)),
     )
     .toEqual([true, true]);
-  await app.waitUntilSynced();
+  await app.syncNow();
   expect(
     await server.queryRows('SELECT width, height FROM media WHERE owner_id = $1 ORDER BY width', [
       user.id,
@@ -60,6 +61,7 @@ test('acceptance 6: 3 pins added offline reach the server after reconnecting', a
   await app.addPin('sight', 'Ёлын ам');
   await app.addPin('meal', '점심');
   await app.addPin('hazard', 'Үер');
+  await panel.stopFixes();
   await app.goBack();
   await app.openHomeTab('settings');
   await expect(app.getText(app.t('settings.sync.offline'))).toBeVisible();

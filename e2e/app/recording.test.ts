@@ -75,6 +75,20 @@ test('acceptance 11: a denied location permission shows the banner and keeps the
   await expect(page.getByText('System settings for Ovoo')).toBeVisible();
 });
 
+test('the Pause action of the notification stops location use while the screen is locked', async ({
+  app,
+  panel,
+}) => {
+  await app.recordNewProject(PROJECT_NAME);
+  await panel.setScreenLocked(true);
+
+  await panel.notifications.getByRole('button', { name: app.t('recording.pauseAction') }).click();
+
+  await expect(panel.locationIndicator).toBeHidden();
+  await panel.setScreenLocked(false);
+  await expect(app.getButton(app.t('projectDetail.controls.resume'))).toBeVisible();
+});
+
 test('a drive recorded offline survives a reload and reaches PostgreSQL point for point', async ({
   app,
   panel,
@@ -90,6 +104,7 @@ test('a drive recorded offline survives a reload and reaches PostgreSQL point fo
   await panel.playTrack();
   await expectRouteLength(app, expectedLength);
 
+  await panel.stopFixes();
   await page.reload();
   await app.openProject(PROJECT_NAME);
   await expectRouteLength(app, expectedLength);

@@ -50,11 +50,17 @@ export class ControlPanel {
     return this.loadTrackFile('track.csv', [header, ...rows].join('\n'));
   }
 
-  /** Plays a built-in track, or else the selected one, to its end at the highest speed. */
+  /** Plays a built-in track, or else the selected one, until the app has committed every fix. */
   async playTrack(trackLabel?: string): Promise<void> {
     if (trackLabel) await this.selectOption('Track', trackLabel);
     await this.selectOption('Playback speed', '6000×');
     await this.getButton('Play').click();
     await this.root.getByText(/^([\d,]+) of \1 fixes played$/).waitFor({ timeout: 0 });
+    await this.root.page().waitForFunction('simulator.pendingStatementCount === 0');
+  }
+
+  /** While recording, a stationary phone adds a point every 30 s, which raises the pending count. */
+  stopFixes(): Promise<void> {
+    return this.selectOption('Signal', 'None');
   }
 }

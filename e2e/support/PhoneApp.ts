@@ -121,7 +121,7 @@ export class PhoneApp {
     await this.createProject(name);
     await this.openProject(name);
     await this.getButton(this.t('projectDetail.controls.start')).click();
-    await this.getButton(this.t('projectDetail.controls.pause')).waitFor();
+    await this.panel.locationIndicator.waitFor();
   }
 
   async stopRecording(): Promise<void> {
@@ -130,16 +130,15 @@ export class PhoneApp {
     await this.getText(this.t('common.status.ended')).waitFor();
   }
 
-  /** Starts and ends on Project detail. Without `isPlacedOnMap`, the project must be recording. */
+  /** Starts and ends on Project detail. The project must be recording. */
   async addPin(
     categoryId: CategoryId,
     memo: string,
-    { photos, isPlacedOnMap }: { photos?: InputFiles; isPlacedOnMap?: boolean } = {},
+    { photos }: { photos?: InputFiles } = {},
   ): Promise<void> {
-    if (!isPlacedOnMap) await this.fixAccuracy.waitFor();
+    await this.fixAccuracy.waitFor();
     await this.getButton(this.t('pins.addPin')).click();
     await this.getRadio(getCategoryLabel(categoryId, getLocale(this.i18n))).click();
-    if (isPlacedOnMap) await this.map.click();
     await this.screen.getByRole('textbox', { name: this.t('pins.memo.label') }).fill(memo);
     if (photos) {
       await this.pickFiles(this.t('pins.photos.gallery'), photos);

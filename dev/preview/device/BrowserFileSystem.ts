@@ -62,8 +62,7 @@ export class BrowserFileSystem implements FileSystem {
   }
 
   async getFileUri(path: string): Promise<string> {
-    const blob = await this.readBlob(path);
-    const objectUrl = this.objectUrls.get(path) ?? URL.createObjectURL(blob);
+    const objectUrl = this.objectUrls.get(path) ?? URL.createObjectURL(await this.readBlob(path));
     this.objectUrls.set(path, objectUrl);
     return objectUrl;
   }

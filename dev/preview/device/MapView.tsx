@@ -1,8 +1,11 @@
+import { memoize } from 'es-toolkit';
 import type { Point } from 'geojson';
 import { MapLibreMap, type MapMouseEvent, prewarm, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import type { ImageSourcePropType } from 'react-native';
+import { MAP_IMAGES } from '../../../mobile/src/components/MapCanvas/mapImages';
 import type { MapCameraTarget, MapViewProps } from '../../../mobile/src/device';
 import { MapMarker } from './MapMarker';
 import { createMapStyle, type MapContent, updateMapContent } from './mapStyle';
@@ -11,8 +14,18 @@ import { createMapStyle, type MapContent, updateMapContent } from './mapStyle';
 const HIT_RADIUS_PX = 22;
 
 setWorkerUrl(workerUrl);
-// Keeps the worker alive between screens.
+
+const loadImage = memoize(async (source: ImageSourcePropType | undefined) => {
+  const image = new Image();
+  // Vite imports an image as its URL.
+  image.src = source as string;
+  await image.decode();
+  return image;
+});
+
+// A phone has the worker's code and the icons in its bundle, so they must not need a connection.
 prewarm();
+void Promise.all(Object.values(MAP_IMAGES).map(loadImage));
 
 function reportPress({ target: map, point, lngLat }: MapMouseEvent, props: MapViewProps): void {
   const layers = props.sources
@@ -48,9 +61,8 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps): MapLib
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.setMissingStyleImageResolver(async name => {
-    // Vite imports an image as its URL.
-    const { data } = await map.loadImage(getProps().images[name] as string);
-    if (!map.hasImage(name)) map.addImage(name, data);
+    const image = await loadImage(getProps().images[name]);
+    if (container.isConnected && !map.hasImage(name)) map.addImage(name, image);
   });
   map.on('click', event => reportPress(event, getProps()));
   map.on('movestart', event => {

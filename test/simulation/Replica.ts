@@ -60,6 +60,18 @@ export class Replica {
     );
   }
 
+  /** Counts the files that must download without a tap. */
+  countMissingFiles() {
+    const statement = this.prepareStatement(
+      `SELECT count(*) FROM projects JOIN (
+         SELECT project_id, 1 AS is_document FROM documents WHERE NOT deleted AND NOT has_file
+         UNION ALL SELECT project_id, 0 FROM photos JOIN pins ON pins.id = pin_id
+         WHERE NOT photos.deleted AND NOT has_file
+       ) ON project_id = id WHERE is_opened OR is_document AND status <> 'ended'`,
+    );
+    return statement.pluck().get() as number;
+  }
+
   getStoredRecordingId() {
     const statement = this.prepareStatement('SELECT project_id FROM active_recording');
     return (statement.pluck().get() as string | undefined) ?? null;

@@ -146,6 +146,20 @@ describe('a server restored from an older backup', () => {
     expect(server.countStoredFiles()).toBe(1);
   });
 
+  it('receives an edit again that was uploaded just before the restore and never pulled', async () => {
+    const { server, phone, pin, readServer } = await createSyncedTour();
+    await reopenApps(phone);
+    const backup = await server.createBackup();
+    phone.device.network.injectFault('lost_request', { route: 'GET /projects', count: 1 });
+    await phone.editPin(pin.id, { memo: 'Баянзаг' });
+    await reopenApps(phone);
+
+    await server.restoreBackup(backup);
+    await phone.device.advanceTime(MINUTE_MS);
+
+    expect((await readServer()).records.pins).toMatchObject([{ memo: 'Баянзаг' }]);
+  });
+
   it("receives lost points although another phone's points have restored the count", async () => {
     const { server, phone, project, addPhone, readServer } = await createSyncedTour(10);
     const backup = await server.createBackup();

@@ -45,7 +45,7 @@ function generateRaces(phoneIndex: number): fc.Arbitrary<Step[]>[] {
     generateLocal(['backUpServer']),
     ...writes,
     // The upload succeeds, and the pull that would follow it does not.
-    generateLocal(['injectFault'], { route: 'GET /projects$' }),
+    generateLocal(['injectFault'], { route: 'GET /projects$', fault: 'lost_request' }),
     generateLocal(['reopenApp']),
     generateLocal(['restoreServer'], { index: 0 }),
   ];

@@ -3,6 +3,13 @@ import jwt from 'jsonwebtoken';
 import { defineOperation } from './defineOperation';
 
 const HOUR_MS = 3_600_000;
+const IMMEDIATE_FAULTS = [
+  'lost_request',
+  'lost_response',
+  'duplicate',
+  'server_error',
+  'captive_portal',
+] as const;
 
 /** Route patterns other than OAuth's. */
 const recordRoute = fc.constantFrom(
@@ -30,19 +37,28 @@ export const setConnected = defineOperation(
 export const injectFault = defineOperation(
   10,
   {
-    fault: fc.constantFrom(
-      'lost_request',
-      'lost_response',
-      'duplicate',
-      'server_error',
-      'captive_portal',
-      'timeout',
-    ),
+    fault: fc.constantFrom(...IMMEDIATE_FAULTS, 'timeout'),
     route: anyRoute,
     count: fc.constantFrom(1, 2, 12),
   },
   ({ phone }, { fault, route, count }) =>
     phone.device.network.injectFault(fault, { route: new RegExp(route), count }),
+);
+
+/** Gives each of the next requests its own fault, or none, so cycles end at arbitrary stages. */
+export const injectFaultSequence = defineOperation(
+  8,
+  {
+    faults: fc.array(fc.option(fc.constantFrom(...IMMEDIATE_FAULTS), { freq: 2 }), {
+      maxLength: 60,
+      size: 'max',
+    }),
+  },
+  ({ phone }, { faults }) => {
+    for (const fault of faults) {
+      phone.device.network.injectFault(fault ?? (({ sendRequest }) => sendRequest()), { count: 1 });
+    }
+  },
 );
 
 /** Later operations run while the request is in flight. */

@@ -57,6 +57,7 @@ it("regression 23: a second user neither sees nor uploads the first user's unsyn
   await phone.signIn(secondAccount);
   await device.advanceTime(3_600_000);
 
+  expect(device.crashReporter.userId).toBe(secondAccount.id);
   expect(await phone.user.projects.listProjectNames()).toEqual([]);
   expect(await phone.user.pins.listPins({ limit: 10 })).toEqual([]);
   expect(phone.user.sync.getStatus().pendingCount).toBe(0);

@@ -94,11 +94,11 @@ export class Session {
   }
 
   /** Fetches the user's name, role and approval, and uploads the language if it has changed. */
-  async refreshProfile(signal: AbortSignal = this.disposal.signal): Promise<void> {
+  async refreshProfile(): Promise<void> {
     const { state, credentials } = this;
     if (state.status !== 'signed_in') return;
     try {
-      const user = await this.fetchProfile(state.user, signal);
+      const user = await this.fetchProfile(state.user);
       if (credentials !== this.credentials || isEqual(user, state.user)) return;
       this.setState({ status: 'signed_in', user });
       await this.storage.saveUser(user);
@@ -114,9 +114,9 @@ export class Session {
     this.credentials?.close();
   }
 
-  private async fetchProfile(storedUser: User, signal: AbortSignal): Promise<User> {
-    const credentials = this.getCredentials();
-    const api = createApiClient({ ...this.options.device, ...credentials });
+  private async fetchProfile(storedUser: User): Promise<User> {
+    const { signal } = this.disposal;
+    const api = createApiClient({ ...this.options.device, ...this.getCredentials() });
     const locale = this.options.getLocale();
     try {
       return await (locale === storedUser.locale
@@ -158,7 +158,7 @@ export class Session {
       device.notifications.displayNotification(SIGN_OUT_NOTIFICATION_ID, {
         title: t('session.notification.title'),
         body: t('session.notification.body'),
-        channelName: t('session.notification.channelName'),
+        channelName: t('recording.alertChannel'),
       }),
       this.endSession({ isExpired: true }),
     ]);

@@ -35,6 +35,9 @@ export class SyncEngine {
   private status = INITIAL_SYNC_STATUS;
   private openedProjectId: string | null = null;
   private pendingTrigger: 'manual' | 'resume' | null = null;
+  private hasUnsentEdit = false;
+  /** The number of cycles started since the last successful request or explicit trigger. */
+  private unansweredCycleCount = 0;
   private failedCycleCount = 0;
   private lastCycleTimeMs = -Infinity;
   private rateLimitEndTimeMs = -Infinity;
@@ -58,6 +61,7 @@ export class SyncEngine {
       }),
       appState.subscribe(isForeground => {
         if (isForeground) void this.resumeSync();
+        else if (this.hasUnsentEdit) this.handleLocalEdit();
       }),
     ];
     this.updateStatus({ isConnected: network.isConnected() });
@@ -93,7 +97,10 @@ export class SyncEngine {
   }
 
   handleLocalEdit(): void {
-    this.scheduleCycle(EDIT_SYNC_DELAY_MS);
+    this.hasUnsentEdit = true;
+    // In the background, a timer may not fire until the app is opened again.
+    if (this.dependencies.device.appState.isForeground()) this.scheduleCycle(EDIT_SYNC_DELAY_MS);
+    else void this.scheduler.requestCycle();
   }
 
   handleRecordingActivity(): void {
@@ -131,6 +138,8 @@ export class SyncEngine {
     const trigger = this.pendingTrigger;
     if (trigger !== 'manual' && !this.dependencies.device.network.isConnected()) return;
     this.pendingTrigger = null;
+    this.hasUnsentEdit = false;
+    this.unansweredCycleCount = trigger ? 1 : this.unansweredCycleCount + 1;
     this.lastCycleTimeMs = this.getTimeMs();
     this.updateStatus({ isSyncing: true });
     const problem = await this.runStagesAndReschedule().catch(this.handleCycleFailure);
@@ -148,6 +157,7 @@ export class SyncEngine {
       signal: this.abortController.signal,
       openedProjectId: this.openedProjectId,
       updateStatus: this.updateStatus,
+      onRequestSuccess: this.handleRequestSuccess,
       requestNextCycle: () => void scheduler.requestCycle(),
       isNextCycleRequested: () => scheduler.isCycleRequested(),
     });
@@ -165,6 +175,12 @@ export class SyncEngine {
     }
     return outcome.hasServerError ? 'server_error' : null;
   }
+
+  /** On a weak signal the device stays "connected", so a response after a failed cycle is a reconnection. */
+  private readonly handleRequestSuccess = (): void => {
+    if (this.unansweredCycleCount > 1) void this.resumeSync();
+    this.unansweredCycleCount = 0;
+  };
 
   private readonly handleCycleFailure = (error: unknown): SyncProblem => {
     this.reportError(error);

@@ -51,3 +51,13 @@ it('uploads photos while a document download keeps timing out', async () => {
   await phone.device.advanceTime(MINUTE_MS);
   expect(phone.server.listPhotos(projectId)).toHaveLength(1);
 });
+
+it('uploads photos while a document does not fit into storage', async () => {
+  const { phone, projectId } = await createScenarioWithRemoteDocument();
+  await phone.createPin(projectId, {}, [await createJpeg()]);
+  jest.spyOn(phone.device.fileSystem, 'moveFile').mockImplementation(() => {
+    throw new Error('ENOSPC');
+  });
+  await phone.device.advanceTime(MINUTE_MS);
+  expect(phone.server.listPhotos(projectId)).toHaveLength(1);
+});

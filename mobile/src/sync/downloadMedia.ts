@@ -5,7 +5,7 @@ import { listDownloadablePhotos, photoTable } from '../database/photoRepository'
 import { encodeImage } from '../media/imageEncoding';
 import { createTemporaryPath } from '../media/sharedFiles';
 import { getDocumentPath, getPhotoPath, getThumbnailPath } from '../records/mediaPaths';
-import { classifyFailure } from './failureClassification';
+import { isCycleEndingFailure } from './failureClassification';
 import { transferFile } from './fileTransfer';
 import { runStage } from './runStage';
 import type { SyncCycle } from './syncCycle';
@@ -35,10 +35,9 @@ async function downloadFile<File extends RemoteFile>(
       throw new NetworkError(`Download of ${id} has ${downloadedBytes} bytes; expected ${bytes}`);
     await storeDownload(remoteFile, filePath);
   } catch (error) {
-    const failureKind = classifyFailure(error);
-    if (failureKind === 'interruption') throw error;
+    // Also for a local error: on full storage, the uploads that free space must still run.
     cycle.downloadBackoff.recordFailure(id);
-    if (failureKind === 'connection') throw error;
+    if (isCycleEndingFailure(error)) throw error;
   } finally {
     await fileSystem.deletePath(filePath);
   }

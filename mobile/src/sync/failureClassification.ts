@@ -26,6 +26,11 @@ export function classifyFailure(error: unknown): FailureKind {
   return error.code === 'record_not_found' ? 'parent_missing' : 'rejection';
 }
 
+export function isCycleEndingFailure(error: unknown): boolean {
+  const failureKind = classifyFailure(error);
+  return failureKind === 'connection' || failureKind === 'interruption';
+}
+
 export function getSyncProblem(error: unknown): SyncProblem {
   if (error instanceof NetworkError) return 'network_error';
   if (hasErrorCode(error, 'account_not_approved')) return 'account_not_approved';

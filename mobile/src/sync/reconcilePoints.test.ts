@@ -29,6 +29,25 @@ it('downloads a route only when it is opened, and resumes from the stored cursor
   expect(await listLocalPoints(secondPhone, projectId)).toEqual(points);
 });
 
+it('sends a new pin between the pages of a route download', async () => {
+  const { phone, projectId } = await createPhoneWithProject();
+  await storePoints(phone, projectId, 5_100);
+  await phone.user.sync.syncNow();
+  const secondPhone = await createSignedInPhone(phone);
+  const { device } = secondPhone;
+  const firstPage = device.network.holdRequest(POINT_PAGE_ROUTE);
+  const download = secondPhone.user.sync.openProject(projectId);
+  await firstPage.waitUntilHeld();
+  await secondPhone.createPin(projectId);
+  await device.advanceTime(2_000);
+  firstPage.release();
+  await download;
+
+  const pageRoute = `GET /projects/${projectId}/points`;
+  const routes = device.network.listRequests(/\/points$|sync\/pins/).map(request => request.route);
+  expect(routes).toEqual([pageRoute, 'POST /sync/pins', pageRoute]);
+});
+
 it.each([
   ['5 minutes', 5 * MINUTE_MS, 2],
   ['3 days', 72 * HOUR_MS, 4],

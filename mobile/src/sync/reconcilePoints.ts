@@ -77,14 +77,14 @@ async function reconcileProjectPoints(
   for (const rewindMs of SCAN_REWINDS_MS) {
     if (!project || !localTotals) return;
     const cursor = rewindCursor(storedCursor, rewindMs);
-    const { downloadedCount, enqueuedCount } = await scanRemotePoints(
+    const { downloadedCount, enqueuedCount, isComplete } = await scanRemotePoints(
       cycle,
       project,
       cursor,
       localTotals.pointCount,
     );
     if (enqueuedCount > 0) return cycle.requestNextCycle();
-    if (cursor === null) return;
+    if (cursor === null || !isComplete) return;
     if (downloadedCount > 0) {
       // The scan can include points that were uploaded after the project was listed.
       project = (await pullProjects(cycle)).get(project.id);

@@ -13,6 +13,8 @@ export interface ScanResult {
   downloadedCount: number;
   /** Local points that the server lacks, now queued for upload. */
   enqueuedCount: number;
+  /** False if the scan stopped before the last page. */
+  isComplete: boolean;
 }
 
 /**
@@ -63,7 +65,7 @@ export async function scanRemotePoints(
   localPointCount: number,
 ): Promise<ScanResult> {
   const { id: projectId, pointCount: totalCount } = project;
-  const result: ScanResult = { downloadedCount: 0, enqueuedCount: 0 };
+  const result: ScanResult = { downloadedCount: 0, enqueuedCount: 0, isComplete: false };
   let cursor = startCursor;
   do {
     const completedCount = Math.min(totalCount, localPointCount + result.downloadedCount);
@@ -96,6 +98,6 @@ export async function scanRemotePoints(
     }
     await setPointCursor(cycle.database, projectId, page.points.at(-1)?.id ?? cursor);
     cursor = page.nextCursor;
-  } while (cursor !== null);
-  return result;
+  } while (cursor !== null && !cycle.isNextCycleRequested());
+  return { ...result, isComplete: cursor === null };
 }

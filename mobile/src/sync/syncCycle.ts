@@ -6,7 +6,7 @@ import { listSendableSyncOps } from '../database/syncOpRepository';
 import type { DeviceServices } from '../device';
 import type { MediaStore } from '../media/MediaStore';
 import type { DownloadBackoff } from './DownloadBackoff';
-import { classifyFailure } from './failureClassification';
+import { classifyFailure, isCycleEndingFailure } from './failureClassification';
 import { getRemainingDelayMs } from './retryPolicy';
 import type { SyncStatus } from './syncStatus';
 
@@ -27,6 +27,7 @@ export interface CycleOptions extends SyncDependencies {
   /** The project whose route downloads first. */
   openedProjectId: string | null;
   updateStatus: (changes: Partial<SyncStatus>) => void;
+  onRequestSuccess: () => void;
   requestNextCycle: () => void;
   isNextCycleRequested: () => boolean;
 }
@@ -54,6 +55,7 @@ export async function sendRequest<Result>(
   if (cycle.signal.aborted) throw new NetworkError('The sync cycle was aborted');
   try {
     const result = await callApi(cycle.api, cycle.signal);
+    cycle.onRequestSuccess();
     cycle.hasSuccessfulRequest = true;
     cycle.consecutiveServerErrorCount = 0;
     return result;
@@ -68,8 +70,7 @@ export async function sendRequest<Result>(
 
 /** Rethrows an error that ends the cycle. Any other failed read is repeated by the next cycle. */
 export function handleReadFailure(cycle: SyncCycle, error: unknown): void {
-  const failureKind = classifyFailure(error);
-  if (failureKind === 'connection' || failureKind === 'interruption') throw error;
+  if (isCycleEndingFailure(error)) throw error;
   cycle.hasServerError = true;
   cycle.hasSkippedWork = true;
 }

@@ -129,6 +129,26 @@ describe('triggers', () => {
     expect(server.listPoints(projectId)).toHaveLength(2);
   });
 
+  it('uploads an edit when the screen is locked right after it', async () => {
+    const { phone, device, server, projectId } = await createPhoneWithProject();
+    await phone.createPin(projectId);
+    device.setForeground(false);
+    await device.waitUntilIdle();
+    expect(server.listPins(projectId)).toHaveLength(1);
+  });
+
+  it('uploads a pause from the notification, after which no timer fires', async () => {
+    const { phone, device, server, projectId } = await createPhoneWithProject();
+    await phone.user.recorder.start(projectId);
+    device.setForeground(false);
+    await device.emitFixes([{ lat: 43.57 }, { lat: 43.571 }]);
+    await device.foregroundService.pressPauseAction();
+    await device.waitUntilIdle();
+    expect(server.listProjects(phone.account.id)).toMatchObject([
+      { status: 'paused', pointCount: 2 },
+    ]);
+  });
+
   it('attempts nothing while offline, except for "Sync now"', async () => {
     const { phone, device, network, projectId } = await createPhoneWithProject();
     await phone.setConnected(false);

@@ -160,3 +160,14 @@ it('retries on schedule after the clock is set back a year', async () => {
   await device.advanceTime(5_000);
   expect(phone.user.sync.getStatus().pendingCount).toBe(0);
 });
+
+it('sends a record that is in backoff as soon as another request succeeds again', async () => {
+  const { phone, device, network, server, projectId } = await createPhoneWithProject();
+  network.injectFault('lost_request');
+  await phone.createPin(projectId);
+  await device.advanceTime(12 * MINUTE_MS);
+  network.clearFaults();
+  await phone.createProject();
+  await device.advanceTime(2_000);
+  expect(server.listPins(projectId)).toHaveLength(1);
+});

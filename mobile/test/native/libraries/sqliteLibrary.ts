@@ -6,7 +6,7 @@ export function open({ name, location }: { name: string; location: string }) {
   mkdirSync(location, { recursive: true });
   const database = new BetterSqlite(`${location}/${name}`);
   return {
-    async execute(source: string, parameters: unknown[]) {
+    async execute(source: string, parameters: unknown[] = []) {
       const statement = database.prepare(source);
       if (statement.reader) return { rows: statement.all(parameters), rowsAffected: 0 };
       return { rows: [], rowsAffected: statement.run(parameters).changes };

@@ -19,7 +19,7 @@ export class LocationWatch {
   private readonly filter: FixFilter;
   private readonly createPoint: PointFactory;
   private unsubscribe: Unsubscribe | null = null;
-  private lastUsableFix: LatestFix | null = null;
+  private lastUsableFix: (LatestFix & { receivedAtMs: number }) | null = null;
   private errorCode: LocationErrorCode | null = null;
   private isStopped = false;
 
@@ -62,13 +62,19 @@ export class LocationWatch {
   getRecentPosition(): Position | null {
     const fix = this.lastUsableFix;
     if (!fix) return null;
-    const ageMs = this.dependencies.clock.getMonotonicTimeMs() - fix.receivedAtMonotonicMs;
+    const { clock } = this.dependencies;
+    // The monotonic clock stops while the CPU sleeps, and the wall clock can be set back.
+    const ageMs = Math.max(
+      clock.getMonotonicTimeMs() - fix.receivedAtMonotonicMs,
+      clock.getTimeMs() - fix.receivedAtMs,
+    );
     return ageMs <= MAX_PIN_FIX_AGE_MS ? { lat: fix.lat, lng: fix.lng } : null;
   }
 
   private handleFix(reportedFix: LocationFix): void {
     const { clock } = this.dependencies;
-    const fix = normalizeLocationFix(reportedFix, clock.getTimeMs());
+    const receivedAtMs = clock.getTimeMs();
+    const fix = normalizeLocationFix(reportedFix, receivedAtMs);
     // The platform can deliver a queued fix after the watcher was removed.
     if (this.isStopped || !fix) return;
     this.errorCode = null;
@@ -82,7 +88,7 @@ export class LocationWatch {
       isUsable: fix.accuracyM <= MAX_ACCURACY_M,
       receivedAtMonotonicMs: clock.getMonotonicTimeMs(),
     };
-    if (latestFix.isUsable) this.lastUsableFix = latestFix;
+    if (latestFix.isUsable) this.lastUsableFix = { ...latestFix, receivedAtMs };
     this.listener.onFix(latestFix);
   }
 

@@ -151,6 +151,17 @@ it('offers the latest valid fix for a new pin for 60 s, in the recording project
   expect(recorder.getPinPosition(phone.projectId)).toBeNull();
 });
 
+it('offers no pin position from a fix that preceded a CPU sleep', async () => {
+  const phone = await createRecordingPhone();
+  const { clock } = phone.device;
+  await phone.device.emitFixes(createWalk(2));
+  expect(phone.user.recorder.getPinPosition(phone.projectId)).not.toBeNull();
+
+  // Only the wall clock advances during the sleep.
+  clock.setTime(clock.getTimeMs() + 30 * MINUTE_MS);
+  expect(phone.user.recorder.getPinPosition(phone.projectId)).toBeNull();
+});
+
 it('records in the background without notifying screens', async () => {
   const phone = await createRecordingPhone();
   const listener = jest.fn();

@@ -49,7 +49,7 @@ export const INITIAL_RECORDER_STATE: RecorderState = {
 
 export interface LatestFix extends TimedPosition {
   accuracyM: number;
-  /** False if the fix is too inaccurate or too far from the route to be used as a position. */
+  /** False if the fix is too inaccurate to be used as a position. */
   isUsable: boolean;
   /** The fix's age is `Clock.getMonotonicTimeMs()` minus this value. */
   receivedAtMonotonicMs: number;

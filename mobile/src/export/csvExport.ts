@@ -8,8 +8,7 @@ import {
 import { stringify } from 'csv-stringify/browser/esm/sync';
 import { round, sumBy, uniq } from 'es-toolkit';
 import type { TrackDay } from '../database/trackDayRepository';
-import { getLocalDate } from '../records/localDate';
-import { getLocalTime } from '../track/localTime';
+import { getLocalDate, getLocalTime } from '../records/localDate';
 import type { ChunkWriter, ExportContext } from './exportContext';
 
 /** A number is written unquoted and a string as text, so a spreadsheet keeps both types. */

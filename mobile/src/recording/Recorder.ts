@@ -175,8 +175,13 @@ export class Recorder {
   }
 
   private handleStoredPoints(): void {
-    this.sessions.getSession()?.stallDetector.recordStoredPoint();
-    if (this.getState().stall) void this.reconcile();
+    const stallDetector = this.sessions.getSession()?.stallDetector;
+    if (!stallDetector) return;
+    const previousAlertTimeMs = stallDetector.getAlertTimeMs();
+    stallDetector.recordStoredPoint();
+    // The periodic check can be too late to postpone the alert: timers stop while the CPU sleeps.
+    const hasAlertTimeChanged = stallDetector.getAlertTimeMs() !== previousAlertTimeMs;
+    if (hasAlertTimeChanged || this.getState().stall) void this.reconcile();
   }
 
   private runCommand<Result>(command: () => Promise<Result>): Promise<Result> {

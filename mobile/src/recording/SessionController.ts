@@ -3,13 +3,15 @@ import { findProject } from '../database/projectRepository';
 import { findActiveRecording } from '../database/recordingRepository';
 import { findLastRoutePoint } from '../database/trackPointRepository';
 import { createLocationProblem, findLocationProblemCause } from './locationAccess';
-import { createAlertNotification, type InterruptionCause } from './notificationContent';
+import {
+  createAlertNotification,
+  INTERRUPTION_NOTIFICATION_ID,
+  type InterruptionCause,
+} from './notificationContent';
 import type { RecorderDependencies } from './recorderDependencies';
 import type { RecorderStateStore } from './RecorderStateStore';
 import { RecordingSession, type RecordingSessionListener } from './RecordingSession';
 import type { RecordingWriter } from './RecordingWriter';
-
-const INTERRUPTION_NOTIFICATION_ID = 'recording-interrupted';
 
 /** Opens and closes the only session. `Recorder` serializes its asynchronous methods. */
 export class SessionController {

@@ -1,20 +1,25 @@
-import { createRecordingNotification } from './notificationContent';
+import { AlertScheduler } from './AlertScheduler';
+import { listMorningReminders } from './morningReminders';
+import {
+  createAlertNotification,
+  createRecordingNotification,
+  INTERRUPTION_NOTIFICATION_ID,
+} from './notificationContent';
 import type { RecorderDependencies } from './recorderDependencies';
 import type { StorageLevel } from './recorderState';
 import type { RecorderStateStore } from './RecorderStateStore';
 import type { RecordingSession } from './RecordingSession';
 import type { RecordingWriter } from './RecordingWriter';
-import { ReminderScheduler } from './ReminderScheduler';
 import { runIndependentSteps } from './runIndependentSteps';
 import { ServiceController } from './ServiceController';
 
 /** Leaves room for about a day of photo originals; a day of points takes 5 MB. */
 const LOW_STORAGE_BYTES = 200 * 1024 * 1024;
 
-/** Derives the warnings, the persistent notification and the reminders from a session. */
+/** Derives the warnings, the persistent notification and the scheduled alerts from a session. */
 export class StatusPublisher {
   private readonly service: ServiceController;
-  private readonly reminders: ReminderScheduler;
+  private readonly alerts: AlertScheduler;
 
   constructor(
     private readonly dependencies: RecorderDependencies,
@@ -22,7 +27,7 @@ export class StatusPublisher {
     private readonly writer: RecordingWriter,
   ) {
     this.service = new ServiceController(dependencies);
-    this.reminders = new ReminderScheduler(dependencies);
+    this.alerts = new AlertScheduler(dependencies);
   }
 
   /** Never rejects. */
@@ -30,15 +35,15 @@ export class StatusPublisher {
     return runIndependentSteps(this.dependencies.crashReporter, [
       () => this.updateWarnings(session),
       () => this.updateService(session),
-      () => this.reminders.updateReminders(session?.project ?? null),
+      () => this.updateAlerts(session),
     ]);
   }
 
-  /** Leaves no notification that would show this user's project to the next user. Never rejects. */
+  /** Leaves nothing scheduled that would show this user's project to the next user. Never rejects. */
   dispose(): Promise<void> {
     return runIndependentSteps(this.dependencies.crashReporter, [
       () => this.service.stopService(),
-      () => this.reminders.cancelReminders(),
+      () => this.alerts.cancelAlerts(),
     ]);
   }
 
@@ -64,5 +69,22 @@ export class StatusPublisher {
       createRecordingNotification(this.dependencies, session.project.name, state),
       state.locationProblem === null,
     );
+  }
+
+  private async updateAlerts(session: RecordingSession | null): Promise<void> {
+    const alerts = await listMorningReminders(this.dependencies, session?.project);
+    if (session) {
+      // Stored points keep postponing this alert, so it also reports a killed or suspended process.
+      alerts.unshift({
+        id: INTERRUPTION_NOTIFICATION_ID,
+        content: createAlertNotification(
+          this.dependencies.t,
+          session.project.name,
+          'interrupted.no_points',
+        ),
+        timeMs: session.stallDetector.getAlertTimeMs(),
+      });
+    }
+    await this.alerts.replaceAlerts(alerts);
   }
 }

@@ -1,9 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { Clock, NotificationContent, RecordingNotification } from '../device';
-import { getLocalTime } from '../track/localTime';
+import { getLocalTime } from '../records/localDate';
 import type { RecorderState } from './recorderState';
 
-export type InterruptionCause = 'ended' | 'deleted' | 'permission_revoked' | 'process_killed';
+/** Shared by all interruption causes, so the latest alert replaces the previous one. */
+export const INTERRUPTION_NOTIFICATION_ID = 'recording-interrupted';
+
+export type InterruptionCause =
+  'ended' | 'deleted' | 'permission_revoked' | 'process_killed' | 'no_points';
 export type ReminderKind = 'paused' | 'overdue';
 
 function getStatusText(t: TFunction, clock: Clock, state: RecorderState): string {

@@ -1,5 +1,8 @@
-import { createRecordingPhone } from '../../test/recording/createRecordingPhone';
-import { HOUR_MS, MINUTE_MS } from '../../test/recording/testFixes';
+import {
+  createPhoneWithProject,
+  createRecordingPhone,
+} from '../../test/recording/createRecordingPhone';
+import { createWalk, HOUR_MS, MINUTE_MS } from '../../test/recording/testFixes';
 import type { TestPhone } from '../../test/TestPhone';
 import { ko, mn } from '../i18n/resources/recording';
 
@@ -57,4 +60,43 @@ it('does not cancel a due reminder, which the system can deliver late', async ()
   await phone.device.advanceTime(4 * MINUTE_MS);
   expect(phone.listAlerts()).toMatchObject([{ body: ko.reminder.overdue }]);
   expect(cancelReminders).not.toHaveBeenCalled();
+});
+
+it('alerts 15 to 20 minutes after the last point of a killed process', async () => {
+  const phone = await createRecordingPhone();
+  await phone.device.emitFixes(createWalk(25));
+  phone.device.killProcess();
+  await phone.device.advanceTime(15 * MINUTE_MS - 1);
+  expect(phone.listAlerts()).toEqual([]);
+
+  await phone.device.advanceTime(5 * MINUTE_MS);
+  expect(phone.listAlerts()).toMatchObject([
+    { title: 'Gobi Day Tour', body: ko.interrupted.no_points },
+  ]);
+});
+
+it('alerts once during a night without a GPS signal', async () => {
+  const phone = await createRecordingPhone();
+  const displayNotification = jest.spyOn(phone.device.notifications, 'displayNotification');
+  await phone.device.advanceTime(2 * HOUR_MS);
+  expect(displayNotification).toHaveBeenCalledTimes(1);
+  expect(phone.listAlerts()).toMatchObject([{ body: ko.interrupted.no_points }]);
+});
+
+it('postpones the alert every 5 minutes while points arrive, even if no timer fires', async () => {
+  const phone = await createPhoneWithProject();
+  const { clock, notifications } = phone.device;
+  const scheduleTimeout = clock.scheduleTimeout.bind(clock);
+  // Only the app's timers have an `isFrozen` callback; the system's alarms still fire.
+  jest
+    .spyOn(clock, 'scheduleTimeout')
+    .mockImplementation((callback, delayMs, isFrozen) =>
+      scheduleTimeout(callback, delayMs, isFrozen && (() => true)),
+    );
+  await phone.startRecording();
+  const scheduleNotification = jest.spyOn(notifications, 'scheduleNotification');
+  await phone.device.emitFixes(createWalk(120));
+
+  expect(phone.listAlerts()).toEqual([]);
+  expect(scheduleNotification).toHaveBeenCalledTimes(12);
 });

@@ -76,6 +76,12 @@ test('a release allows no cleartext, checks its configuration and is signed from
   expect(appGradle).not.toMatch(/signingConfigs\.debug|debug\.keystore|usesCleartextTraffic/);
 });
 
+test('a change to core/ or to a dependency rebuilds the release bundle', () => {
+  expect(appGradle).toMatch(
+    /"createBundleReleaseJsAndAssets"\) \{\s*task\.inputs\.files\(.*core\/src".*package-lock\.json"/,
+  );
+});
+
 test.each(['settings.gradle', 'build.gradle', 'app/build.gradle'])(
   'every path in %s exists',
   name => {

@@ -1,6 +1,8 @@
 import type { MapViewProps } from '../../map';
 
 const MAPBOX_STYLE_IDS = { light: 'outdoors-v12', dark: 'dark-v11' };
+/** Greater zoom levels enlarge these tiles, so they need no download. */
+const MAX_TILE_ZOOM = 16;
 const ATTRIBUTION =
   '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> ' +
   '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a>';
@@ -26,7 +28,15 @@ export function createBaseMapStyle(
   const tiles = [`${styleUrl}/tiles/512/{z}/{x}/{y}@2x?access_token=${accessToken}`];
   return JSON.stringify({
     version: 8,
-    sources: { 'base-tiles': { type: 'raster', tiles, tileSize: 512, attribution: ATTRIBUTION } },
+    sources: {
+      'base-tiles': {
+        type: 'raster',
+        tiles,
+        tileSize: 512,
+        maxzoom: MAX_TILE_ZOOM,
+        attribution: ATTRIBUTION,
+      },
+    },
     layers: [backgroundLayer, { id: 'base-tiles', type: 'raster', source: 'base-tiles' }],
   });
 }

@@ -79,6 +79,11 @@ test('with a token, only tiles are remote, so the style loads in airplane mode',
   );
 });
 
+test('requests no tile above zoom 16', async () => {
+  await renderMap('pk.office');
+  expect(JSON.parse(getMapProps().styleJSON).sources['base-tiles'].maxzoom).toBe(16);
+});
+
 test('serializes a source again only when its data changes', async () => {
   const toJSON = jest.fn(() => PIN_SOURCE.data);
   const data = { ...PIN_SOURCE.data, toJSON };

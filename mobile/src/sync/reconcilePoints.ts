@@ -77,12 +77,12 @@ async function reconcileProjectPoints(
   for (const rewindMs of SCAN_REWINDS_MS) {
     if (!project || !localTotals) return;
     const cursor = rewindCursor(storedCursor, rewindMs);
-    const { downloadedCount, enqueuedCount, isComplete } = await scanRemotePoints(
-      cycle,
-      project,
-      cursor,
-      localTotals.pointCount,
-    );
+    const { downloadedCount, enqueuedCount, isComplete } = await scanRemotePoints(cycle, project, {
+      startCursor: cursor,
+      localPointCount: localTotals.pointCount,
+      // The next cycle starts at the first rewind, so preempting a later one could repeat it forever.
+      isPreemptible: rewindMs === 0,
+    });
     if (enqueuedCount > 0) return cycle.requestNextCycle();
     if (cursor === null || !isComplete) return;
     if (downloadedCount > 0) {

@@ -9,6 +9,13 @@ import { sendRequest, type SyncCycle } from './syncCycle';
 /** Bounds how long one transaction delays the recorder's writes. */
 const INSERT_CHUNK_SIZE = 1_000;
 
+export interface ScanOptions {
+  startCursor: string | null;
+  localPointCount: number;
+  /** Whether the scan stops after a page when another cycle is requested. */
+  isPreemptible: boolean;
+}
+
 export interface ScanResult {
   downloadedCount: number;
   /** Local points that the server lacks, now queued for upload. */
@@ -61,8 +68,7 @@ async function enqueueUnlistedPoints(
 export async function scanRemotePoints(
   cycle: SyncCycle,
   project: ListedProject,
-  startCursor: string | null,
-  localPointCount: number,
+  { startCursor, localPointCount, isPreemptible }: ScanOptions,
 ): Promise<ScanResult> {
   const { id: projectId, pointCount: totalCount } = project;
   const result: ScanResult = { downloadedCount: 0, enqueuedCount: 0, isComplete: false };
@@ -98,6 +104,6 @@ export async function scanRemotePoints(
     }
     await setPointCursor(cycle.database, projectId, page.points.at(-1)?.id ?? cursor);
     cursor = page.nextCursor;
-  } while (cursor !== null && !cycle.isNextCycleRequested());
+  } while (cursor !== null && !(isPreemptible && cycle.isNextCycleRequested()));
   return { ...result, isComplete: cursor === null };
 }

@@ -2,6 +2,8 @@ import { Logger } from '@nestjs/common';
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Configuration } from '../config/configuration';
 
+export type PoolConfiguration = Pick<Configuration, 'databaseUrl' | 'databasePoolSize'>;
+
 export const CONNECTION_TIMEOUT_MS = 15_000;
 const STATEMENT_TIMEOUT_MS = 120_000;
 
@@ -22,9 +24,7 @@ function parseTimestamp(text: string): string {
   return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
-export function createPool(
-  configuration: Pick<Configuration, 'databaseUrl' | 'databasePoolSize'>,
-): Pool {
+export function createPool(configuration: PoolConfiguration): Pool {
   const typeParsers = new TypeOverrides();
   typeParsers.setTypeParser(types.builtins.DATE, String);
   typeParsers.setTypeParser(types.builtins.TIMESTAMPTZ, parseTimestamp);

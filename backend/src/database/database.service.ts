@@ -1,13 +1,13 @@
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import type { Pool } from 'pg';
 import { ServiceUnavailableError } from '../common/service-unavailable.error';
 import { Configuration } from '../config/configuration';
-import { createPool } from './create-pool';
+import { createPool, type PoolConfiguration } from './create-pool';
 import { SqlExecutor, type Transaction } from './sql-executor';
 
 @Injectable()
 export class DatabaseService extends SqlExecutor<Pool> implements OnApplicationShutdown {
-  constructor(configuration: Configuration) {
+  constructor(@Inject(Configuration) configuration: PoolConfiguration) {
     super(createPool(configuration));
   }
 

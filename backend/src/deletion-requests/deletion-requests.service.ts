@@ -45,12 +45,11 @@ export class DeletionRequestsService {
    * Erases the listed projects and everything that the user has deleted; tombstones remain. The
    * caller deletes the pending files after the commit.
    */
-  async completeRequest(transaction: Transaction, id: string): Promise<DeletionRequest> {
+  async completeRequest(transaction: Transaction, id: string): Promise<void> {
     const request = await this.getRequest(transaction, id);
-    if (request.status === 'done') return request;
+    if (request.status === 'done') return;
     await this.eraseRecords(transaction, request.userId, request.projectIds);
     await this.requests.markDone(transaction, id);
-    return { ...request, status: 'done' };
   }
 
   /** Like `completeRequest`, for every project of the user. */

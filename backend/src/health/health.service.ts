@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
+import { withTimeout } from 'es-toolkit';
 import { ServiceUnavailableError, type Dependency } from '../common/service-unavailable.error';
 import { DatabaseService } from '../database/database.service';
 import { MediaStorageService } from '../media/media-storage.service';
@@ -8,10 +8,7 @@ const CHECK_TIMEOUT_MS = 10_000;
 
 /** An unreachable host or a stalled mount does not fail by itself. */
 async function awaitCheck(dependency: Dependency, check: Promise<void>): Promise<void> {
-  const timeout = sleep(CHECK_TIMEOUT_MS, undefined, { ref: false }).then(() => {
-    throw new Error(`No result after ${CHECK_TIMEOUT_MS} ms`);
-  });
-  await Promise.race([check, timeout]).catch((error: unknown) => {
+  await withTimeout(() => check, CHECK_TIMEOUT_MS).catch((error: unknown) => {
     throw new ServiceUnavailableError(dependency, error);
   });
 }

@@ -10,8 +10,6 @@ import {
   type RouteDay,
 } from './route-days.repository';
 
-export type { DayLength };
-
 const EMPTY_MEASUREMENT: Measurement = {
   measuredPointCount: 0,
   lastMeasuredPointId: null,

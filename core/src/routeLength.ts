@@ -1,9 +1,9 @@
 export const EARTH_RADIUS_M = 6_371_008.8;
-export const MAX_SPEED_MPS = 60;
 export const GAP_THRESHOLD_MS = 120_000;
 /** A shorter total of gaps is not reported as "not recorded". */
 export const MIN_REPORTED_GAP_LENGTH_M = 100;
 
+const MAX_SPEED_MPS = 60;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface Position {

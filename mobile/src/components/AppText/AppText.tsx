@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { TYPOGRAPHY, useTheme, type ColorName, type TextVariant } from '../../theme';
+import { joinHangulSyllables } from './joinHangulSyllables';
 
 /** Like the platforms' own type scales, large text grows less, so a long word still fits a line. */
 const MAX_FONT_SIZE_MULTIPLIERS: Partial<Record<TextVariant, number>> = {
@@ -17,6 +18,13 @@ export interface AppTextProps extends TextProps {
   isNumeric?: boolean;
 }
 
+/** Android has no counterpart of `lineBreakStrategyIOS`. Screen readers get the original text. */
+function getLineBreakProps({ children }: TextProps): TextProps {
+  return Platform.OS === 'android' && typeof children === 'string'
+    ? { 'aria-label': children, children: joinHangulSyllables(children) }
+    : { lineBreakStrategyIOS: 'hangul-word' };
+}
+
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
@@ -28,9 +36,9 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIERS[variant]}
       {...textProps}
+      {...getLineBreakProps(textProps)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

@@ -12,7 +12,7 @@ import {
 import { LIGHT_THEME } from '../../mobile/src/theme/themes';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../mobile/assets');
-const DIGIT_FONT_SIZE = 15;
+const DIGIT_FONT_SIZE = 12;
 const PNG_OPTIONS = { compressionLevel: 9 };
 
 // One set of icons serves both themes: the light outline separates a marker from any base map.

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { PinMarker } from '../../database/pinRepository';
 import type { MapLayer, MapSource } from '../../device';
 import { LIGHT_THEME } from '../../theme';
-import { DIGIT_SIZE, ICON_PIXEL_RATIO, MARKER_SIZE } from './iconMetrics';
+import { DIGIT_SIZE, ICON_PIXEL_RATIO } from './iconMetrics';
 import { DIGIT_IMAGE_PREFIX, MARKER_IMAGE_PREFIX } from './mapImages';
 import { createPointFeatures } from './pointFeatures';
 import { DETAIL_ZOOM } from './projection';
@@ -10,6 +10,8 @@ import { DETAIL_ZOOM } from './projection';
 const MAX_DIGIT_COUNT = 5;
 const SELECTED_MARKER_SCALE = 1.35;
 const ICON_SCALE = 1 / ICON_PIXEL_RATIO;
+/** Twice a cluster's diameter, so the route stays visible between clusters. */
+const CLUSTER_RADIUS_PX = 46;
 const IS_CLUSTER = ['has', 'point_count'];
 const PIN_COUNT = ['get', 'point_count'];
 const ICON_LAYOUT = {
@@ -52,10 +54,10 @@ const CLUSTER_LAYERS: MapLayer[] = [
     type: 'circle',
     filter: IS_CLUSTER,
     paint: {
-      'circle-radius': selectByDigitCount(digitCount => 11 + 4 * digitCount),
+      'circle-radius': selectByDigitCount(digitCount => 7 + 3 * digitCount),
       'circle-color': LIGHT_THEME.colors.textPrimary,
       'circle-stroke-color': LIGHT_THEME.colors.surface,
-      'circle-stroke-width': 2,
+      'circle-stroke-width': 1.5,
     },
   },
   ...range(MAX_DIGIT_COUNT).map(createDigitLayer),
@@ -66,10 +68,16 @@ export function createPinSource(
   selectedPinId: string | null,
 ): MapSource {
   const isSelected = ['==', ['get', 'id'], selectedPinId ?? ''];
+  const createSizeExpression = (scale: number): unknown[] => [
+    'case',
+    isSelected,
+    ICON_SCALE * scale * SELECTED_MARKER_SCALE,
+    ICON_SCALE * scale,
+  ];
   return {
     id: 'pins',
     data: createPointFeatures(pins),
-    cluster: { radiusPx: MARKER_SIZE.width, maxZoom: DETAIL_ZOOM - 1 },
+    cluster: { radiusPx: CLUSTER_RADIUS_PX, maxZoom: DETAIL_ZOOM - 1 },
     isPressable: true,
     layers: [
       {
@@ -80,7 +88,16 @@ export function createPinSource(
           ...ICON_LAYOUT,
           'icon-image': ['concat', MARKER_IMAGE_PREFIX, ['get', 'categoryId']],
           'icon-anchor': 'bottom',
-          'icon-size': ['case', isSelected, ICON_SCALE * SELECTED_MARKER_SCALE, ICON_SCALE],
+          // Markers shrink at the zoom levels that show a whole tour.
+          'icon-size': [
+            'interpolate',
+            ['linear'],
+            ['zoom'],
+            5,
+            createSizeExpression(0.7),
+            9,
+            createSizeExpression(1),
+          ],
           'symbol-sort-key': ['case', isSelected, 1, 0],
         },
       },

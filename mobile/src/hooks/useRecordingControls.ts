@@ -2,15 +2,18 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../components/Dialog';
 import { useAsyncAction } from './useAsyncAction';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useUserServices } from './useServices';
 
-export interface RecordingControls {
+interface RecordingControls {
   /** Also resumes. Asks before it pauses another project. */
   startRecording: () => void;
   pauseRecording: () => void;
   /** Asks first, and offers Pause instead. */
   stopRecording: () => void;
   isStarting: boolean;
+  /** Pause and Resume share one button, so the second tap of a double tap would undo the first. */
+  isToggleDisabled: boolean;
 }
 
 export function useRecordingControls(
@@ -20,8 +23,10 @@ export function useRecordingControls(
   const { t } = useTranslation();
   const { recorder, projects } = useUserServices();
   const { showConfirmation, showDialog } = useDialogs();
+  const [isGuarded, startGuard] = useDoubleTapGuard();
 
   const [startRecording, isStarting] = useAsyncAction(async () => {
+    startGuard();
     let result = await recorder.start(projectId);
     if (result.status === 'other_project_recording') {
       const otherProject = await projects.findProject(result.projectId);
@@ -37,7 +42,10 @@ export function useRecordingControls(
     if (result.status === 'location_problem') onLocationProblem?.();
   });
 
-  const [pauseRecording] = useAsyncAction(() => recorder.pause(projectId));
+  const [pauseRecording] = useAsyncAction(() => {
+    startGuard();
+    return recorder.pause(projectId);
+  });
 
   const [stopRecording] = useAsyncAction(async () => {
     const canPause = recorder.getState().projectId === projectId;
@@ -57,5 +65,11 @@ export function useRecordingControls(
     if (command) await recorder[command](projectId);
   });
 
-  return { startRecording, pauseRecording, stopRecording, isStarting };
+  return {
+    startRecording,
+    pauseRecording,
+    stopRecording,
+    isStarting,
+    isToggleDisabled: isStarting || isGuarded,
+  };
 }

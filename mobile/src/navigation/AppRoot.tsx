@@ -13,7 +13,7 @@ import { AppContent, type AppPhase } from './AppContent';
 
 export type { AppPhase };
 
-export interface AppRootProps {
+interface AppRootProps {
   device: DeviceServices;
   i18n: I18n;
   phase: AppPhase;

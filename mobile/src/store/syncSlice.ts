@@ -7,6 +7,11 @@ export const syncSlice = createSlice({
   reducers: {
     setSyncStatus: (_state, action: PayloadAction<SyncStatus>) => action.payload,
   },
+  selectors: {
+    /** True during the user's first sync cycle on this phone. */
+    selectIsRestoring: state => state.isSyncing && state.lastSyncedAt === null,
+  },
 });
 
 export const { setSyncStatus } = syncSlice.actions;
+export const { selectIsRestoring } = syncSlice.selectors;

@@ -2,7 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { sm: 12, md: 16, card: 22, map: 30, pill: 999 } as const;
-export const MOTION_DURATIONS_MS = { fast: 120, standard: 160, slow: 220 } as const;
+export const MOTION_DURATIONS_MS = { fast: 120, slow: 220 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
 export const ICON_STROKE_WIDTH = 1.8;

@@ -6,6 +6,7 @@ import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceSer
 import { createApp, type Application } from '../../src/app/createApp';
 import type { LaunchedApp } from '../../src/app/createAppServices';
 import type { DeviceServices } from '../../src/device';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useDoubleTapGuard';
 import { baseApi } from '../../src/store/baseApi';
 import { TestPhone } from '../TestPhone';
 import { FAKE_VIEWS } from './fakeViews';
@@ -18,6 +19,7 @@ export class ScreenPhone extends TestPhone {
   serviceOverrides: Partial<DeviceServices> = {};
   private application: Application | null = null;
   private launchResult: LaunchedApp | null = null;
+  private selectedTabs: unknown[] = [];
   private unmountTree: (() => void) | null = null;
 
   override get app() {
@@ -70,17 +72,44 @@ export class ScreenPhone extends TestPhone {
         await this.device.waitUntilIdle();
         // Redux Toolkit notifies its subscribers in the next animation frame, a 0 ms timer in Jest.
         await setTimeout(0);
+        await this.waitForTabTransition();
       });
     } while (this.commitCount !== previousCommitCount);
   }
 
-  press(name: string | RegExp, role: Role = 'button') {
+  /** Presses after the double-tap interval, as a deliberate tap does. */
+  async press(name: string | RegExp, role?: Role) {
+    await this.runAction(() => this.device.advanceTime(DOUBLE_TAP_INTERVAL_MS));
+    await this.pressImmediately(name, role);
+  }
+
+  pressImmediately(name: string | RegExp, role: Role = 'button') {
     const element = screen.getByRole(role, { name });
     return this.runAction(() => fireEvent.press(element));
+  }
+
+  /** Both presses arrive before React renders. */
+  pressTwice(name: string) {
+    const element = screen.getByRole('button', { name });
+    return this.runAction(() => {
+      fireEvent.press(element);
+      fireEvent.press(element);
+    });
   }
 
   enterText(label: string, text: string) {
     const element = screen.getByLabelText(label);
     return this.runAction(() => fireEvent.changeText(element, text));
+  }
+
+  /** A tab navigator that mounts or changes its tab commits again after timers of 16 and 32 ms. */
+  private async waitForTabTransition() {
+    const previousTabs = this.selectedTabs;
+    this.selectedTabs = this.unmountTree
+      ? screen.UNSAFE_queryAllByProps({ 'aria-selected': true })
+      : [];
+    if (this.selectedTabs.every(tab => previousTabs.includes(tab))) return;
+    await setTimeout(20);
+    await setTimeout(35);
   }
 }

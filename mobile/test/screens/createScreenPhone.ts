@@ -6,7 +6,7 @@ const phones: ScreenPhone[] = [];
 
 afterEach(() => phones.splice(0).forEach(phone => phone.unmount()));
 
-export interface ScreenPhoneOptions extends TestPhoneOptions {
+interface ScreenPhoneOptions extends TestPhoneOptions {
   isSignedIn?: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADII, SPACING, TONE_COLORS, useTheme, type Tone } from '../../theme';
+import { RADII, SPACING, TONE_COLORS, useToneStyles, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Stack';
@@ -15,10 +15,10 @@ export interface BadgeProps {
 }
 
 export function Badge({ label, tone, icon, children }: BadgeProps): ReactElement {
-  const { colors } = useTheme();
-  const { color, container } = TONE_COLORS[tone];
+  const toneStyles = useToneStyles();
+  const { color } = TONE_COLORS[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[container] }]}>
+    <Row gap="xs" style={[styles.badge, toneStyles[tone]]}>
       {icon ? <Icon icon={icon} color={color} size={14} /> : children}
       <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
         {label}
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingLeft: SPACING.sm,
     paddingRight: 10,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 3,
     borderRadius: RADII.pill,
   },
 });

@@ -5,16 +5,14 @@ import Close from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { RADII, SPACING, TONE_COLORS, useTheme, type Tone } from '../../theme';
+import { RADII, SPACING, TONE_COLORS, useToneStyles, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
-const BORDER_ALPHA_HEX = '33';
-
-export interface BannerProps {
+interface BannerProps {
   title: string;
   message?: string;
   tone?: Tone;
@@ -36,15 +34,10 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { color, container } = TONE_COLORS[tone];
+  const toneStyles = useToneStyles();
+  const { color } = TONE_COLORS[tone];
   return (
-    <Row
-      style={[
-        styles.banner,
-        { backgroundColor: colors[container], borderColor: `${colors[color]}${BORDER_ALPHA_HEX}` },
-        style,
-      ]}>
+    <Row style={[styles.banner, toneStyles[tone], style]}>
       <Icon icon={icon} color={color} size={20} />
       <Column isFlexible gap="sm">
         <Column accessible role="alert" aria-live="polite" gap="xs">
@@ -79,7 +72,7 @@ export function Banner({
 
 // Negative margins let the 48 dp touch targets overlap the padding.
 const styles = StyleSheet.create({
-  banner: { alignItems: 'flex-start', padding: SPACING.md, borderWidth: 1, borderRadius: RADII.md },
+  banner: { alignItems: 'flex-start', padding: SPACING.md, borderRadius: RADII.md },
   action: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.md },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { margin: -SPACING.md },

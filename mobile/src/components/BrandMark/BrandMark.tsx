@@ -12,7 +12,7 @@ const PATHS = [
   'M55.5 80c0-7.8 4-12.3 13-12.3 10 0 17.5 6 17.5 14.3 0 6.2-5 8-15.5 8-10.5 0-15-2.5-15-10z',
 ];
 
-export interface BrandMarkProps {
+interface BrandMarkProps {
   size: number;
 }
 

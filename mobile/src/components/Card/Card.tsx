@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { Column, type StackProps } from '../Stack';
 
-export interface CardProps extends StackProps {
+interface CardProps extends StackProps {
   /** Removes the padding, for a card whose children are touchable up to its edges. */
   isFlush?: boolean;
 }

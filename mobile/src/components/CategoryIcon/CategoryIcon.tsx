@@ -21,7 +21,7 @@ const ICONS_BY_NAME = {
   'map-pin': MapPin,
 };
 
-export interface CategoryIconProps {
+interface CategoryIconProps {
   categoryId: CategoryId;
   size?: number;
 }

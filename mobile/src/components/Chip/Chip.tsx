@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
-export interface ChipProps extends Pick<ViewProps, 'onLayout' | 'style'> {
+interface ChipProps extends Pick<ViewProps, 'onLayout' | 'style'> {
   label: string;
   isSelected: boolean;
   onPress: () => void;

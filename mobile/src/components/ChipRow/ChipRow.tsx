@@ -32,16 +32,16 @@ export function ChipRow<Value extends string | null>({
   style,
 }: SelectProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollOffsets = useRef(new Map<Value, number>());
+  const scrollOffsetsRef = useRef(new Map<Value, number>());
 
   useEffect(() => {
-    const x = scrollOffsets.current.get(selectedValue);
+    const x = scrollOffsetsRef.current.get(selectedValue);
     if (x !== undefined) scrollViewRef.current?.scrollTo({ x });
   }, [selectedValue]);
 
   function storeScrollOffset(value: Value, chipX: number): void {
     const x = Math.max(0, chipX - SELECTED_CHIP_OFFSET);
-    scrollOffsets.current.set(value, x);
+    scrollOffsetsRef.current.set(value, x);
     if (value === selectedValue) scrollViewRef.current?.scrollTo({ x, animated: false });
   }
 

@@ -17,7 +17,7 @@ export interface DialogOptions<Value> {
   cancelLabel?: string;
 }
 
-export interface DialogProps<Value> extends DialogOptions<Value> {
+interface DialogProps<Value> extends DialogOptions<Value> {
   onClose: (value: Value | undefined) => void;
 }
 
@@ -33,7 +33,11 @@ export function Dialog<Value>({
   const dismissDialog = (): void => onClose(undefined);
   return (
     <Overlay label={title} alignment="center" onDismiss={dismissDialog}>
-      <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+      <ScrollView
+        persistentScrollbar
+        tabIndex={0}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}>
         <AppText role="heading" variant="heading">
           {title}
         </AppText>

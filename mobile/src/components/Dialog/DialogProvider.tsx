@@ -5,13 +5,13 @@ import { Column } from '../Stack';
 import { Dialog, type DialogOptions } from './Dialog';
 import { OptionSheet, type OptionSheetOptions } from './OptionSheet';
 
-export interface ConfirmationOptions extends Omit<DialogOptions<boolean>, 'actions'> {
+interface ConfirmationOptions extends Omit<DialogOptions<boolean>, 'actions'> {
   confirmLabel: string;
   isDestructive?: boolean;
 }
 
 /** A dialog or sheet resolves to undefined when it is dismissed or replaced by another. */
-export interface Dialogs {
+interface Dialogs {
   showConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
   showDialog: <const Value>(options: DialogOptions<Value>) => Promise<Value | undefined>;
   showOptionSheet: <const Value>(options: OptionSheetOptions<Value>) => Promise<Value | undefined>;

@@ -17,16 +17,19 @@ interface SheetOption<Value> extends SelectOption<Value> {
 
 export interface OptionSheetOptions<Value> {
   title: string;
+  /** Shown below the title. */
+  message?: string;
   options: readonly SheetOption<Value>[];
   selectedValue?: Value;
 }
 
-export interface OptionSheetProps<Value> extends OptionSheetOptions<Value> {
+interface OptionSheetProps<Value> extends OptionSheetOptions<Value> {
   onClose: (value: Value | undefined) => void;
 }
 
 export function OptionSheet<Value>({
   title,
+  message,
   options,
   selectedValue,
   onClose,
@@ -55,19 +58,35 @@ export function OptionSheet<Value>({
     );
   }
 
-  return (
-    <Overlay label={title} alignment="flex-end" onDismiss={dismissSheet}>
-      <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+  const header = (
+    <Column gap="xs" style={styles.header}>
+      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
         {title}
       </AppText>
-      <FlatList data={options} renderItem={renderOption} style={styles.list} />
+      {!!message && (
+        <AppText color="textSecondary" numberOfLines={4} maxFontSizeMultiplier={1.3}>
+          {message}
+        </AppText>
+      )}
+    </Column>
+  );
+
+  return (
+    <Overlay label={title} alignment="flex-end" onDismiss={dismissSheet}>
+      <FlatList
+        persistentScrollbar
+        ListHeaderComponent={header}
+        data={options}
+        renderItem={renderOption}
+        style={styles.list}
+      />
       <Button variant="neutral" label={t('common.cancel')} onPress={dismissSheet} />
     </Overlay>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  title: { flexShrink: 0, marginHorizontal: SPACING.md, marginTop: SPACING.sm },
+  header: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   list: { flexGrow: 0 },
   option: {
     minHeight: 54,

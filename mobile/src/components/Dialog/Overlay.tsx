@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createThemedStyles, MOTION_DURATIONS_MS, RADII, SPACING } from '../../theme';
 
 const FADE_IN_ANIMATION: CSSAnimationProperties = {
@@ -16,7 +17,7 @@ const FADE_IN_ANIMATION: CSSAnimationProperties = {
   animationDuration: MOTION_DURATIONS_MS.fast,
 };
 
-export interface OverlayProps {
+interface OverlayProps {
   label: string;
   alignment: 'center' | 'flex-end';
   onDismiss: () => void;
@@ -30,6 +31,8 @@ export interface OverlayProps {
 export function Overlay({ label, alignment, onDismiss, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The second tap of a double tap on the opening control must neither confirm nor dismiss.
+  const [isGuarded] = useDoubleTapGuard(true);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(label);
@@ -56,13 +59,18 @@ export function Overlay({ label, alignment, onDismiss, children }: OverlayProps)
         },
         FADE_IN_ANIMATION,
       ]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={isGuarded ? undefined : onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="dialog"
         aria-modal
         aria-label={label}
         onAccessibilityEscape={onDismiss}
-        style={styles.panel}>
+        style={[styles.panel, isGuarded && styles.inert]}>
         {children}
       </View>
     </Animated.View>
@@ -81,4 +89,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  inert: { pointerEvents: 'none' },
 }));

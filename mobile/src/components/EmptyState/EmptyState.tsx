@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { SPACING, TONE_COLORS, useTheme, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
@@ -8,7 +8,7 @@ import { IconTile } from '../IconTile';
 import { ScreenScrollView } from '../Screen';
 import { Column } from '../Stack';
 
-export interface EmptyStateProps {
+interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   icon: LucideIcon;
   title: string;
   message?: string;
@@ -24,12 +24,13 @@ export function EmptyState({
   message,
   tone = 'primary',
   action,
+  refreshControl,
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const palette = { color: colors[TONE_COLORS[tone].color], container: colors.surface };
   return (
-    <ScreenScrollView contentContainerStyle={styles.content}>
+    <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
       <IconTile icon={icon} palette={palette} size={72} />
       <Column gap="sm" style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../store/errorCodes';
 import { EmptyState } from '../EmptyState';
 
-export interface ErrorStateProps {
+interface ErrorStateProps {
   /** A thrown error, or the `error` of a query. */
   error: unknown;
   title?: string;

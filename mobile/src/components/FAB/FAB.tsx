@@ -8,7 +8,7 @@ const FAB_SIZE = 60;
 /** The extra bottom padding with which a list's last row scrolls clear of the button. */
 export const FAB_CLEARANCE = FAB_SIZE + SPACING.lg;
 
-export type FABProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>;
+type FABProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>;
 
 export function FAB(props: FABProps): ReactElement {
   const styles = useStyles();

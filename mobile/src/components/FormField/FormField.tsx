@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 
-export interface FormFieldProps {
+interface FormFieldProps {
   label: string;
   error?: string;
   isFocused?: boolean;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ICON_STROKE_WIDTH, TONE_COLORS, useTheme, type Tone } from '../../theme';
 
-export interface IconTileProps {
+interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
   /** Overrides `tone`. */

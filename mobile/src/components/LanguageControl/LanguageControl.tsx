@@ -1,7 +1,7 @@
 import { LOCALES, type Locale } from '@ovoo/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorToast } from '../../hooks/useAsyncAction';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppServices } from '../../hooks/useServices';
 import { getLocale } from '../../i18n/createI18n';
 import { SegmentedControl } from '../SegmentedControl';

@@ -5,7 +5,7 @@ import { SPACING, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Column } from '../Stack';
 
-export interface LoadingStateProps {
+interface LoadingStateProps {
   message?: string;
 }
 

@@ -12,8 +12,9 @@ import type { MapCameraController } from './useMapCamera';
 import { ZoomControl } from './ZoomControl';
 
 const BUTTON_STRIDE = MIN_TOUCH_SIZE + SPACING.sm;
-/** Fits `topRight` above the zoom control. */
-const MIN_WINDOW_HEIGHT = 178;
+/** The heights that fit `topRight` above a horizontal and above a vertical zoom control. */
+const MIN_WINDOW_HEIGHT = 126;
+const MIN_VERTICAL_CONTROLS_HEIGHT = 178;
 /** The space that the base map's logo occupies below the scale bar. */
 const ATTRIBUTION_HEIGHT = 26;
 const CARD_CLEARANCE = 104 + ATTRIBUTION_HEIGHT;
@@ -55,7 +56,7 @@ export function MapCanvas({
   const { camera } = cameraController;
   const insets = fullScreenInsets ?? WINDOW_INSETS;
   const [{ height }, handleLayout] = useLayoutSize();
-  const spareHeight = height - MIN_WINDOW_HEIGHT - buttons.length * BUTTON_STRIDE;
+  const remainingHeight = height - MIN_VERTICAL_CONTROLS_HEIGHT - buttons.length * BUTTON_STRIDE;
 
   const stepDegrees = getGraticuleStepDegrees(camera.zoom);
   const columnIndex = Math.round(camera.center.lng / stepDegrees);
@@ -93,15 +94,19 @@ export function MapCanvas({
           <View style={styles.scaleBar}>
             <ScaleBar camera={camera} />
           </View>
-          <View style={[styles.buttons, spareHeight < 0 && styles.buttonRow]}>
+          <View style={[styles.buttons, remainingHeight < 0 && styles.buttonRow]}>
             {buttons.map(button => (
               <IconButton key={button.label} variant="floating" {...button} />
             ))}
-            <ZoomControl zoom={camera.zoom} onChange={cameraController.changeZoom} />
+            <ZoomControl
+              zoom={camera.zoom}
+              isHorizontal={height < MIN_VERTICAL_CONTROLS_HEIGHT}
+              onChange={cameraController.changeZoom}
+            />
           </View>
         </View>
         {!!card && (
-          <View style={spareHeight < CARD_CLEARANCE ? styles.coveringCard : styles.card}>
+          <View style={remainingHeight < CARD_CLEARANCE ? styles.coveringCard : styles.card}>
             {card}
           </View>
         )}

@@ -5,7 +5,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Stack';
 
-export interface MapLabelProps {
+interface MapLabelProps {
   icon: LucideIcon;
   text: string;
   /** Replaces `text` for screen readers. */

@@ -9,17 +9,19 @@ import { MAX_ZOOM, MIN_ZOOM } from './projection';
 
 interface ZoomControlProps {
   zoom: number;
+  isHorizontal: boolean;
   onChange: (zoomDelta: number) => void;
 }
 
 export const ZoomControl = memo(function ZoomControl({
   zoom,
+  isHorizontal,
   onChange,
 }: ZoomControlProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.control}>
+    <View style={[styles.control, isHorizontal && styles.horizontal]}>
       <IconButton
         icon={Plus}
         variant="plain"
@@ -27,7 +29,7 @@ export const ZoomControl = memo(function ZoomControl({
         isDisabled={zoom >= MAX_ZOOM}
         onPress={() => onChange(1)}
       />
-      <View style={styles.divider} />
+      <View style={isHorizontal ? styles.columnDivider : styles.rowDivider} />
       <IconButton
         icon={Minus}
         variant="plain"
@@ -45,5 +47,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  divider: { height: 1, marginHorizontal: SPACING.md, backgroundColor: colors.divider },
+  horizontal: { flexDirection: 'row-reverse' },
+  columnDivider: { width: 1, marginVertical: SPACING.md, backgroundColor: colors.divider },
+  rowDivider: { height: 1, marginHorizontal: SPACING.md, backgroundColor: colors.divider },
 }));

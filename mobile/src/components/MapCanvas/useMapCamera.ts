@@ -1,9 +1,8 @@
 import { clamp } from 'es-toolkit';
 import { useMemo, useReducer } from 'react';
 import type { MapCamera, MapCameraTarget } from '../../device';
+import { MOTION_DURATIONS_MS } from '../../theme';
 import { MAX_ZOOM, MIN_ZOOM } from './projection';
-
-const ANIMATION_DURATION_MS = 220;
 
 /** Shows Mongolia. Used when a project has no position yet. */
 export const DEFAULT_CAMERA: MapCamera = { center: { lat: 46.8, lng: 103.8 }, zoom: 4 };
@@ -39,7 +38,7 @@ function reduceCameraState(state: CameraState, action: CameraAction): CameraStat
     case 'move':
       return createState(
         { ...state.camera, ...action.camera },
-        action.isAnimated ? ANIMATION_DURATION_MS : 0,
+        action.isAnimated ? MOTION_DURATIONS_MS.slow : 0,
       );
     case 'zoom': {
       const zoom = clamp(state.camera.zoom + action.zoomDelta, MIN_ZOOM, MAX_ZOOM);
@@ -47,7 +46,7 @@ function reduceCameraState(state: CameraState, action: CameraAction): CameraStat
       const center = state.hasGestureSinceTarget ? undefined : state.target.center;
       return {
         camera: { ...state.camera, zoom },
-        target: { center, zoom, durationMs: ANIMATION_DURATION_MS },
+        target: { center, zoom, durationMs: MOTION_DURATIONS_MS.slow },
         hasGestureSinceTarget: false,
       };
     }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 
-export interface ProgressBarProps {
+interface ProgressBarProps {
   /** The accessibility label. */
   label: string;
   /** From 0 to 1. */

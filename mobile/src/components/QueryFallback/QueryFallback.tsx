@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ErrorState } from '../ErrorState';
 import { LoadingState } from '../LoadingState';
 
-export interface QueryFallbackProps {
+interface QueryFallbackProps {
   /** `data` is null for an unknown or deleted record. */
   query: { data?: unknown; error?: unknown; refetch: () => unknown };
 }

@@ -5,7 +5,7 @@ import { FooterPresenceContext, useBottomInset } from '../../hooks/useBottomInse
 import { createThemedStyles, SPACING } from '../../theme';
 import { Column } from '../Stack';
 
-export interface ScreenProps {
+interface ScreenProps {
   header?: ReactNode;
   /** Fixed below the content, above the keyboard and the system navigation bar. */
   footer?: ReactNode;

@@ -8,8 +8,11 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 
-export interface ScreenHeaderProps {
+const MAX_FONT_SIZE_MULTIPLIER = 1.4;
+
+interface ScreenHeaderProps {
   title: string;
+  maxTitleLineCount?: number;
   /** `large` is for a home tab and has no back button. */
   variant?: 'large' | 'back';
   subtitle?: ReactNode;
@@ -18,6 +21,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  maxTitleLineCount = 2,
   variant = 'back',
   subtitle,
   actions,
@@ -34,12 +38,16 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant={isLarge ? 'title' : 'heading'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}>
+          numberOfLines={maxTitleLineCount}
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
             {subtitle}
           </AppText>
         ) : (

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../theme';
 
-export interface ScreenScrollViewProps extends ScrollViewProps {
+interface ScreenScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
 }
 

@@ -8,7 +8,7 @@ export interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export interface RowProps extends StackProps {
+interface RowProps extends StackProps {
   isWrapping?: boolean;
 }
 

@@ -14,7 +14,7 @@ const STATUS_APPEARANCES: Record<ProjectStatus, Omit<BadgeProps, 'label'>> = {
   ended: { tone: 'neutral', icon: Flag },
 };
 
-export interface StatusBadgeProps {
+interface StatusBadgeProps {
   status: ProjectStatus;
 }
 

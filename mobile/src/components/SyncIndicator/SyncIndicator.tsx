@@ -16,7 +16,7 @@ import { Touchable } from '../Touchable';
 
 const RETRY_ICON_SIZE = 32;
 
-export interface SyncIndicatorProps {
+interface SyncIndicatorProps {
   record: RecordSyncState & { id: string };
 }
 
@@ -24,10 +24,10 @@ function RetryButton({ record }: SyncIndicatorProps): ReactElement {
   const { t } = useTranslation();
   const { sync } = useUserServices();
   const { showConfirmation } = useDialogs();
-  const [explainError] = useAsyncAction(async () => {
+  const [showErrorDialog] = useAsyncAction(async () => {
     const shouldRetry = await showConfirmation({
       title: t('common.syncState.error'),
-      message: `${t(`errors.${parseErrorCode(record.syncErrorCode)}`)}\n${t('common.syncState.storedLocally')}`,
+      message: `${t(`errors.${parseErrorCode(record.syncErrorCode)}`)}\n\n${t('common.syncState.storedLocally')}`,
       confirmLabel: t('common.retry'),
       cancelLabel: t('common.close'),
     });
@@ -36,7 +36,7 @@ function RetryButton({ record }: SyncIndicatorProps): ReactElement {
   return (
     <Touchable
       aria-label={t('common.syncState.showError')}
-      onPress={explainError}
+      onPress={showErrorDialog}
       style={styles.button}>
       <IconTile icon={RotateCw} tone="error" size={RETRY_ICON_SIZE} />
     </Touchable>

@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { TabBarBackdrop } from './TabBarBackdrop';
 
-export interface TabBarProps extends BottomTabBarProps {
+interface TabBarProps extends BottomTabBarProps {
   /** By route name. Each label is the `title` option of its screen. */
   icons: Record<string, LucideIcon>;
   /** Shown above the tabs and included in the height that screens keep clear. */

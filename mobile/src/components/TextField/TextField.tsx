@@ -7,7 +7,7 @@ import { createThemedStyles, SPACING, TYPOGRAPHY, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { FormField } from '../FormField';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -43,6 +43,7 @@ export function TextField({
           variant="caption"
           color={isTooLong ? 'error' : 'textSecondary'}
           isNumeric
+          maxFontSizeMultiplier={1.4}
           style={styles.counter}>
           {`${formatCount(length)} / ${formatCount(maxLength)}`}
         </AppText>

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }

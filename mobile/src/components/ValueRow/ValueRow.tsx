@@ -4,7 +4,7 @@ import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Row } from '../Stack';
 
-export interface ValueRowProps {
+interface ValueRowProps {
   label: string;
   value: string;
   valueColor?: ColorName;

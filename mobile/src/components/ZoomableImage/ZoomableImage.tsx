@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, useImageResolution } from 'react-native-zoom-toolkit';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 
-export interface ZoomableImageProps {
+interface ZoomableImageProps {
   uri: string;
   /** The accessibility label. */
   label: string;

@@ -8,6 +8,10 @@ export const ko = {
     message: '프로젝트를 만들어 경로와 핀을 기록하세요.\n인터넷이 없어도 됩니다.',
   },
   noMatch: { title: '이 상태의 프로젝트가 없습니다', showAll: '전체 보기' },
+  deleted: {
+    title: '삭제된 프로젝트입니다',
+    message: '다른 휴대폰에서 삭제했거나, 사무실에서 삭제 요청을 처리했습니다.',
+  },
   restore: {
     running: '서버에서 내 기록을 가져오는 중',
     incomplete: '서버의 기록을 아직 다 가져오지 못했습니다',
@@ -15,8 +19,6 @@ export const ko = {
   },
   recordingBar: {
     today: '오늘 {{distance}}',
-    pause: '일시정지',
-    resume: '이어서 기록',
     stalled: '경로가 기록되지 않고 있습니다',
   },
   form: {
@@ -44,6 +46,10 @@ export const mn: typeof ko = {
     message: 'Аялал бүрд төсөл үүсгэж, маршрут, тэмдэглэгээгээ хадгалаарай. Интернэт шаардлагагүй.',
   },
   noMatch: { title: 'Ийм төлөвтэй төсөл алга', showAll: 'Бүгдийг харах' },
+  deleted: {
+    title: 'Энэ төсөл устгагдсан',
+    message: 'Өөр утаснаас устгасан эсвэл оффис устгуулах хүсэлтийг гүйцэтгэсэн байна.',
+  },
   restore: {
     running: 'Таны бичлэгийг серверээс татаж байна',
     incomplete: 'Сервер дэх бичлэгийг бүрэн татаж амжаагүй',
@@ -51,8 +57,6 @@ export const mn: typeof ko = {
   },
   recordingBar: {
     today: 'Өнөөдөр {{distance}}',
-    pause: 'Түр зогсоох',
-    resume: 'Үргэлжлүүлэх',
     stalled: 'Маршрут бичигдэхгүй байна',
   },
   form: {

@@ -20,7 +20,7 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { RADII, SPACING } from '../../theme';
 import { useTransferFraction } from './useTransferFraction';
 
-export interface DocumentCardProps {
+interface DocumentCardProps {
   document: DocumentItem;
   onRemove?: () => void;
 }

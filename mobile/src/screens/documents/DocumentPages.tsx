@@ -7,7 +7,7 @@ import type { MessageErrorCode } from '../../store/errorCodes';
 import { createThemedStyles, SPACING } from '../../theme';
 import { PdfPages } from './PdfPages';
 
-export interface DocumentPagesProps extends Pick<DocumentItem, 'title' | 'mimeType'> {
+interface DocumentPagesProps extends Pick<DocumentItem, 'title' | 'mimeType'> {
   file: NonNullable<DocumentItem['file']>;
 }
 

@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScreenScrollView } from '../../components/Screen';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useListDocumentsQuery } from '../../store/documentApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsStaff } from '../../store/sessionSlice';
@@ -13,7 +14,7 @@ import { SPACING } from '../../theme';
 import { DocumentCard } from './DocumentCard';
 import { useDocumentActions } from './useDocumentActions';
 
-export interface DocumentsTabProps {
+interface DocumentsTabProps {
   projectId: string;
 }
 
@@ -22,6 +23,7 @@ export function DocumentsTab({ projectId }: DocumentsTabProps): ReactElement {
   const isStaff = useAppSelector(selectIsStaff);
   const query = useListDocumentsQuery(projectId);
   const { attachDocument, isAttaching, removeDocument } = useDocumentActions();
+  const refreshControl = useSyncRefreshControl();
   const attachAction: ButtonProps = {
     icon: Paperclip,
     label: t('documents.attach'),
@@ -37,11 +39,12 @@ export function DocumentsTab({ projectId }: DocumentsTabProps): ReactElement {
         title={t('documents.empty.title')}
         message={t(isStaff ? 'documents.empty.staff' : 'documents.empty.guide')}
         action={isStaff ? attachAction : undefined}
+        refreshControl={refreshControl}
       />
     );
   }
   return (
-    <ScreenScrollView contentContainerStyle={{ gap: SPACING.md }}>
+    <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={{ gap: SPACING.md }}>
       {query.data.map(document => (
         <DocumentCard
           key={document.id}

@@ -14,7 +14,7 @@ const MIN_SCALE = 1;
 const MAX_SCALE = 3;
 const SCALE_STEP = 0.5;
 
-export interface PdfPagesProps {
+interface PdfPagesProps {
   path: string;
   title: string;
   onError: (code: MessageErrorCode) => void;

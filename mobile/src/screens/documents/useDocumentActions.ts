@@ -5,13 +5,13 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUserServices } from '../../hooks/useServices';
 import type { DocumentItem } from '../../media/DocumentService';
 
-export interface DocumentActions {
+interface DocumentActions {
   attachDocument: (projectId: string) => void;
   isAttaching: boolean;
   removeDocument: (document: DocumentItem) => void;
 }
 
-export interface DocumentActionCallbacks {
+interface DocumentActionCallbacks {
   onAttached?: (documentId: string) => void;
   onRemoved?: () => void;
 }

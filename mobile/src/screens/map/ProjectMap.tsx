@@ -10,6 +10,7 @@ import {
   type MapCanvasProps,
 } from '../../components/MapCanvas';
 import type { MapFeaturePress, MapPadding } from '../../device';
+import { useIsRecordingOnDevice } from '../../hooks/useIsRecordingOnDevice';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRouteSummary } from '../../hooks/useRouteSummary';
 import { useDeviceServices } from '../../hooks/useServices';
@@ -18,7 +19,7 @@ import { selectRouteTotals } from '../../track/routeSummary';
 import { FixStatus } from './FixStatus';
 import { PinCard } from './PinCard';
 import { findNearestPins, findOverlappingPins } from './pinProximity';
-import { useIsRecordingOnDevice, useLatestFix } from './useLatestFix';
+import { useLatestFix } from './useLatestFix';
 import { usePinSelection } from './usePinSelection';
 import type { ProjectDay } from './useProjectDay';
 import { useProjectSources } from './useProjectSources';

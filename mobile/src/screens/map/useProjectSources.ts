@@ -1,27 +1,15 @@
 import type { Position } from '@ovoo/core';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import {
   createEndpointSource,
   createPinSource,
-  createRouteSource,
   type RouteEndpoint,
 } from '../../components/MapCanvas';
 import type { MapSource } from '../../device';
-import { useUserServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme';
 import type { RouteTotals } from '../../track/routeSummary';
 import type { ProjectDay } from './useProjectDay';
-
-export function useRouteSources(projectId: string, localDate: string | null): MapSource[] {
-  const theme = useTheme();
-  const query = useUserServices().routeStore.getGeometryQuery(projectId, localDate);
-  const { stable, tail } = useSyncExternalStore(query.subscribe, query.getSnapshot).data;
-  const stableSource = useMemo(() => createRouteSource('route', stable, theme), [stable, theme]);
-  return useMemo(
-    () => [stableSource, createRouteSource('route-tail', tail, theme)],
-    [stableSource, tail, theme],
-  );
-}
+import { useRouteSources } from './useRouteSources';
 
 /** A new fix changes only the tail and the endpoints; every other source keeps its identity. */
 export function useProjectSources(

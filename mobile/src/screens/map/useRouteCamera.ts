@@ -15,7 +15,7 @@ const MIN_MOVEMENT_PX = 2;
 /** `fit` keeps all content in view, `follow` keeps the latest fix centered, `manual` does neither. */
 type CameraMode = 'fit' | 'follow' | 'manual';
 
-export interface RouteCameraController extends MapCameraController {
+interface RouteCameraController extends MapCameraController {
   mode: CameraMode;
   fitContent: () => void;
   followFix: () => void;

@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Stack';
 import type { ImageSource } from '../../device';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { PhotoItem } from '../../media/PhotoService';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { SPACING, useTheme } from '../../theme';
@@ -39,6 +40,14 @@ export function PhotoStrip({
   const scrollViewRef = useRef<ScrollView>(null);
   const shownPhotoIdRef = useRef<string>(null);
   const photoIds = photos.map(photo => photo.id);
+  const [isRemovalGuarded, startRemovalGuard] = useDoubleTapGuard();
+
+  // The next photo's remove button moves to the position of the removed one.
+  function removePhoto(photoId: string): void {
+    if (isRemovalGuarded) return;
+    startRemovalGuard();
+    onRemove(photoId);
+  }
 
   function scrollToNewPhoto(): void {
     const lastPhoto = photos[photos.length - 1];
@@ -83,7 +92,7 @@ export function PhotoStrip({
                   initialIndex: index,
                 })
               }
-              onRemove={() => onRemove(photo.id)}
+              onRemove={() => removePhoto(photo.id)}
             />
           ))}
         </ScrollView>

@@ -8,9 +8,9 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconProps } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { PhotoItem } from '../../media/PhotoService';
-import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, RADII, SPACING, useTheme } from '../../theme';
 import { PhotoThumbnail } from './PhotoThumbnail';
+import { useUploadState } from './useUploadState';
 
 /** Keeps a tile's center outside its remove button. */
 const PHOTO_TILE_SIZE = 100;
@@ -20,15 +20,6 @@ const UPLOAD_ICONS = {
   done: { icon: CloudCheck, color: 'primary' },
   failed: { icon: CloudAlert, color: 'error' },
 } satisfies Record<string, IconProps>;
-
-export function useUploadState({
-  id,
-  uploadState,
-}: PhotoItem): PhotoItem['uploadState'] | 'uploading' {
-  const isTransferring = useAppSelector(state => state.sync.transfer?.recordId === id);
-  // The transfer of an uploaded photo is a download.
-  return isTransferring && uploadState !== 'done' ? 'uploading' : uploadState;
-}
 
 interface PhotoTileProps {
   photo: PhotoItem;

@@ -20,14 +20,17 @@ import { useUserServices } from '../../hooks/useServices';
 import type { PhotoItem } from '../../media/PhotoService';
 import type { RootScreenProps } from '../../navigation/types';
 import { useListPhotosQuery } from '../../store/pinApi';
-import { useUploadState } from './PhotoTile';
+import { useUploadState } from './useUploadState';
 
 function PhotoCaption({ photo }: { photo: PhotoItem }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const uploadState = useUploadState(photo);
   return (
-    <AppText variant="caption" color={uploadState === 'failed' ? 'error' : 'textSecondary'}>
+    <AppText
+      variant="caption"
+      maxFontSizeMultiplier={1.4}
+      color={uploadState === 'failed' ? 'error' : 'textSecondary'}>
       {`${formatDateTime(Date.parse(photo.takenAt))} · ${t(`pins.photos.uploadState.${uploadState}`)}`}
     </AppText>
   );
@@ -58,7 +61,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
       />
     ) : (
       <View style={{ width, height }}>
-        <EmptyState icon={CloudDownload} title={t('pins.photos.notDownloaded')} />
+        <EmptyState icon={CloudDownload} title={t('errors.file_not_downloaded')} />
       </View>
     );
   }

@@ -6,10 +6,11 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { SyncIndicator } from '../../components/SyncIndicator';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useSyncNow } from '../../hooks/useSyncNow';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import type { PinListItem } from '../../records/PinService';
 import { useAppSelector } from '../../store/hooks';
 import { useListPinsInfiniteQuery, type PinFilter } from '../../store/pinApi';
+import { selectIsRestoring } from '../../store/syncSlice';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { PinSummary, type PinSummaryProps } from './PinSummary';
 
@@ -41,8 +42,8 @@ export function PinList({
   const { data, error, originalArgs, hasNextPage, fetchNextPage, refetch } =
     useListPinsInfiniteQuery(filter);
   const pins = useMemo(() => data?.pages.flat(), [data]);
-  const isRestoring = useAppSelector(({ sync }) => sync.isSyncing && sync.lastSyncedAt === null);
-  const [syncNow, isRefreshing] = useSyncNow();
+  const isRestoring = useAppSelector(selectIsRestoring);
+  const refreshControl = useSyncRefreshControl();
   const paddingBottom = useBottomInset() + bottomClearance;
   const renderRow = useCallback<ListRenderItem<PinListItem>>(
     ({ item }) => <PinRow pin={item} variant={variant} />,
@@ -64,8 +65,7 @@ export function PinList({
       data={pins}
       renderItem={renderRow}
       keyExtractor={pin => pin.id}
-      refreshing={isRefreshing}
-      onRefresh={syncNow}
+      refreshControl={refreshControl}
       onEndReached={() => hasNextPage && void fetchNextPage()}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

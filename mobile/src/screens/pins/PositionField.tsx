@@ -30,7 +30,7 @@ import type { PinDraft } from '../../database/pinDraftRepository';
 import { useDeviceServices, useUserServices } from '../../hooks/useServices';
 import { getLocalDate } from '../../records/localDate';
 import { SPACING } from '../../theme';
-import { useRouteSources } from '../map/useProjectSources';
+import { useRouteSources } from '../map/useRouteSources';
 
 const EDITOR_ZOOM = 15;
 const MIN_HEIGHT = 216;

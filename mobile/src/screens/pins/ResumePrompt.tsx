@@ -6,9 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import type { ProjectListItem } from '../../database/projectRepository';
+import { useIsRecordingOnDevice } from '../../hooks/useIsRecordingOnDevice';
 import { useRecordingControls } from '../../hooks/useRecordingControls';
 import { SPACING } from '../../theme';
-import { useIsRecordingOnDevice } from '../map/useLatestFix';
 import { LocationBanner } from '../projectDetail/LocationBanner';
 
 /** Location is read only while recording, so Resume is the only source of a current position. */

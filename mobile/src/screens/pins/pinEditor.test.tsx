@@ -115,6 +115,24 @@ describe('saving', () => {
     ]);
   });
 
+  test('a double tap on Save stores one pin and closes only the editor', async () => {
+    const { phone } = await openNewPin();
+    await phone.press('식사', 'radio');
+    await phone.pressTwice('저장');
+
+    expect(screen.getByLabelText('프로젝트 메뉴')).toBeOnTheScreen();
+    expect(await listStoredPins(phone)).toHaveLength(1);
+  });
+
+  test("a double tap on a photo's remove button removes one photo", async () => {
+    const { phone } = await openNewPin();
+    phone.device.imagePicker.enqueueSelection([await createJpeg(), await createJpeg()]);
+    await phone.press('갤러리');
+    await phone.press('사진 1 삭제');
+    await phone.pressImmediately('사진 1 삭제');
+    expect(screen.getByText('1 / 10')).toBeOnTheScreen();
+  });
+
   test('deleting a pin asks first', async () => {
     const { phone, projectId } = await createProjectScenario();
     await phone.createPin(projectId, { memo: 'lunch' });

@@ -6,7 +6,7 @@ import { captureError } from '../../store/errorCodes';
 
 const STORE_DELAY_MS = 400;
 
-export interface DraftStorage {
+interface DraftStorage {
   /** Runs `operation` after the previous ones, so Save waits for a photo that is being imported. */
   runOperation: <Result>(operation: () => Promise<Result>) => Promise<Result>;
   /** Runs an operation that deletes the stored draft. After it succeeds, no draft is stored. */

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/Toast';
-import { useErrorToast } from '../../hooks/useAsyncAction';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useUserServices } from '../../hooks/useServices';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 

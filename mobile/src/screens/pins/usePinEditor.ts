@@ -17,7 +17,7 @@ import { useListPhotosQuery, type PinEditorSetup } from '../../store/pinApi';
 import { useDateSelection } from '../map/useDateSelection';
 import { useDraftStorage } from './useDraftStorage';
 
-export interface PinEditorState {
+interface PinEditorState {
   draft: PinDraft;
   photos: readonly PhotoItem[];
   isAddingPhotos: boolean;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import {
   BUTTON_CONTENT_COLORS,
@@ -27,15 +27,16 @@ export function ActionTile({
   isDisabled,
 }: ActionTileProps): ReactElement {
   const variantStyles = useButtonVariantStyles();
+  const { fontScale } = useWindowDimensions();
   const color = BUTTON_CONTENT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, variantStyles[variant]]}>
+      style={[styles.tile, fontScale > 1.3 && styles.inline, variantStyles[variant]]}>
       <Icon icon={icon} color={color} size={24} />
-      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.6} isCentered>
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.4} isCentered>
         {label}
       </AppText>
     </Touchable>
@@ -51,4 +52,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADII.card,
   },
+  // Large labels wrap onto a second row, so each row must be low.
+  inline: { flexDirection: 'row', gap: SPACING.xs },
 });

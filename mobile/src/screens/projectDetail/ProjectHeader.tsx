@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -14,6 +15,8 @@ import { SyncIndicator } from '../../components/SyncIndicator';
 import { showToast } from '../../components/Toast';
 import type { ProjectListItem } from '../../database/projectRepository';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useUserServices } from '../../hooks/useServices';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 
@@ -24,9 +27,11 @@ interface ProjectHeaderProps {
 
 export function ProjectHeader({ project, localDate }: ProjectHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
   const { projects } = useUserServices();
   const { showConfirmation, showOptionSheet } = useDialogs();
   const navigation = useRootNavigation();
+  const isWindowShort = useIsWindowShort();
   const { id: projectId, name } = project;
 
   const [deleteProject] = useAsyncAction(async () => {
@@ -45,6 +50,9 @@ export function ProjectHeader({ project, localDate }: ProjectHeaderProps): React
   const [openMenu] = useAsyncAction(async () => {
     const runCommand = await showOptionSheet<() => void>({
       title: name,
+      message: compact([formatDateRange(project.startDate, project.endDate), project.note]).join(
+        '\n',
+      ),
       options: [
         {
           icon: ChartColumn,
@@ -75,6 +83,7 @@ export function ProjectHeader({ project, localDate }: ProjectHeaderProps): React
   return (
     <ScreenHeader
       title={name}
+      maxTitleLineCount={isWindowShort ? 1 : 2}
       subtitle={
         <Row gap="xs">
           <StatusBadge status={project.status} />

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsRecordingOnDevice } from '../../hooks/useIsRecordingOnDevice';
 import { useDeviceServices, useUserServices } from '../../hooks/useServices';
 import type { GapNotice, Stall } from '../../recording/recorderState';
 import { getLocalDate } from '../../records/localDate';
 import { useAppSelector } from '../../store/hooks';
-import { useIsRecordingOnDevice } from '../map/useLatestFix';
 import { LocationBanner } from './LocationBanner';
 
 function StallBanner({ cause, lastFixTimeMs }: Stall): ReactElement {

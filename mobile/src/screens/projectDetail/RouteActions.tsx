@@ -1,22 +1,19 @@
 import { canChangeStatus, type ProjectStatus } from '@ovoo/core';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Stack';
+import { useIsRecordingOnDevice } from '../../hooks/useIsRecordingOnDevice';
 import { useRecordingControls } from '../../hooks/useRecordingControls';
-import { useDeviceServices } from '../../hooks/useServices';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { SPACING } from '../../theme';
-import { useIsRecordingOnDevice } from '../map/useLatestFix';
-import { ActionTile } from './ActionTile';
 import type { ProjectDayProps } from '../map/useProjectDay';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { ActionTile } from './ActionTile';
 
 export function RouteActions({
   status,
@@ -26,15 +23,6 @@ export function RouteActions({
   const navigation = useRootNavigation();
   const controls = useRecordingControls(projectId);
   const isRecording = useIsRecordingOnDevice(projectId);
-  const { timers } = useDeviceServices();
-  const [isPauseDisabled, setIsPauseDisabled] = useState(false);
-
-  // Pause replaces Start at the same position, so the second tap of a double tap would pause.
-  function startRecording(): void {
-    setIsPauseDisabled(true);
-    timers.scheduleTimeout(() => setIsPauseDisabled(false), DOUBLE_TAP_INTERVAL_MS);
-    controls.startRecording();
-  }
 
   function renderMainAction(): ReactElement {
     if (status === 'ended') {
@@ -52,7 +40,7 @@ export function RouteActions({
         icon={Pause}
         variant="primary"
         label={t('projectDetail.controls.pause')}
-        isDisabled={isPauseDisabled}
+        isDisabled={controls.isToggleDisabled}
         onPress={controls.pauseRecording}
       />
     ) : (
@@ -60,8 +48,8 @@ export function RouteActions({
         icon={Play}
         variant="primary"
         label={t(`projectDetail.controls.${status === 'draft' ? 'start' : 'resume'}`)}
-        isDisabled={controls.isStarting}
-        onPress={startRecording}
+        isDisabled={controls.isToggleDisabled}
+        onPress={controls.startRecording}
       />
     );
   }
@@ -71,7 +59,7 @@ export function RouteActions({
       {renderMainAction()}
       {canChangeStatus(status, 'ended') && (
         <ActionTile
-          icon={Square}
+          icon={CircleStop}
           label={t('projectDetail.controls.stop')}
           onPress={controls.stopRecording}
         />

@@ -7,8 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRouteSummary } from '../../hooks/useRouteSummary';
 import { SPACING } from '../../theme';
 import { selectRouteTotals } from '../../track/routeSummary';
-import { GapNote } from '../summary/GapNote';
 import type { ProjectDayProps } from '../map/useProjectDay';
+import { GapNote } from '../summary/GapNote';
 
 export function RouteFigures({ projectDay }: ProjectDayProps): ReactElement {
   const { t } = useTranslation();
@@ -34,10 +34,10 @@ export function RouteFigures({ projectDay }: ProjectDayProps): ReactElement {
             role="group"
             aria-label={`${label}: ${value}`}
             style={styles.figure}>
-            <AppText variant="heading" isNumeric>
+            <AppText variant="heading" maxFontSizeMultiplier={1.3} isNumeric>
               {value}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
               {label}
             </AppText>
           </Column>

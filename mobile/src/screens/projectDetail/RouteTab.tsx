@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { MapLabel } from '../../components/MapCanvas';
 import { Column } from '../../components/Stack';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useGetProjectQuery } from '../../store/projectApi';
 import { useIsRecordingOnOtherDeviceQuery } from '../../store/recordingApi';
@@ -23,15 +24,15 @@ import { RouteFigures } from './RouteFigures';
 
 const FIT_PADDING = { top: 64, right: 84, bottom: 84, left: 32 };
 /** In a short window the route is beside the scale bar, not above it. */
-const COMPACT_FIT_PADDING = { ...FIT_PADDING, top: 56, bottom: 32, left: 88 };
-const MAX_COMPACT_WINDOW_HEIGHT = 720;
+const SHORT_FIT_PADDING = { ...FIT_PADDING, top: 56, bottom: 32, left: 88 };
 
 /** The map takes the height that the notices leave. The actions never scroll out of reach. */
 export function RouteTab({ projectDay }: ProjectDayProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const paddingBottom = useBottomInset();
-  const { height, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort();
   const { projectId, localDate } = projectDay;
   const { data: project } = useGetProjectQuery(projectId);
   const { data: isRecordingOnOtherDevice } = useIsRecordingOnOtherDeviceQuery(projectId);
@@ -52,7 +53,7 @@ export function RouteTab({ projectDay }: ProjectDayProps): ReactElement {
         <Column gap="sm" style={[styles.route, fontScale > 1 && styles.figuresFirst]}>
           <ProjectMap
             projectDay={projectDay}
-            fitPadding={height > MAX_COMPACT_WINDOW_HEIGHT ? FIT_PADDING : COMPACT_FIT_PADDING}
+            fitPadding={isWindowShort ? SHORT_FIT_PADDING : FIT_PADDING}
             emptyLabel={
               project?.remotePointCount === 0 && (
                 <MapLabel

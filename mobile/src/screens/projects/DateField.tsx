@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useDeviceServices } from '../../hooks/useServices';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 
-export interface DateFieldProps {
+interface DateFieldProps {
   label: string;
   value: string;
   onChange: (date: string) => void;

@@ -14,7 +14,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme';
 
-export interface ProjectCardProps {
+interface ProjectCardProps {
   project: ProjectListItem;
 }
 

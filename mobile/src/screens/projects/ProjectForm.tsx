@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_NOTE_LENGTH, MAX_PROJECT_NAME_LENGTH, projectFieldsSchema } from '@ovoo/core';
+import { pick } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { TourDateFields } from './TourDateFields';
 
-export interface ProjectFormProps {
+interface ProjectFormProps {
   /** Without it, the form creates a project. */
   project?: ProjectListItem;
 }
@@ -27,17 +28,21 @@ export function ProjectForm({ project }: ProjectFormProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const today = useToday();
+  const storedFields = project && {
+    ...pick(project, ['name', 'startDate', 'endDate']),
+    note: project.note ?? '',
+  };
   const form = useForm({
     resolver: zodResolver(projectFieldsSchema),
     mode: 'onChange',
-    defaultValues: {
-      name: project?.name ?? '',
-      startDate: project?.startDate ?? today,
-      endDate: project?.endDate ?? today,
-      note: project?.note ?? '',
-    },
+    defaultValues: storedFields ?? { name: '', startDate: today, endDate: today, note: '' },
+    // A pull updates the fields that the user has not edited, so Save does not revert them.
+    values: storedFields,
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
+  const disableGuard = useUnsavedChangesGuard(
+    Object.values(form.formState.dirtyFields).some(Boolean),
+  );
 
   const [saveProject, isSaving] = useAsyncAction(
     form.handleSubmit(async fields => {
@@ -48,7 +53,7 @@ export function ProjectForm({ project }: ProjectFormProps): ReactElement {
   );
 
   /** iOS does not scroll a multiline input into view when the keyboard shrinks the scroll view. */
-  function revealFocusedNote(): void {
+  function scrollToFocusedNote(): void {
     if (isNoteFocused) scrollViewRef.current?.scrollToEnd();
   }
 
@@ -56,7 +61,7 @@ export function ProjectForm({ project }: ProjectFormProps): ReactElement {
     <Screen
       header={<ScreenHeader title={t(project ? 'projects.form.editTitle' : 'projects.add')} />}
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveProject} />}>
-      <ScreenScrollView ref={scrollViewRef} onLayout={revealFocusedNote}>
+      <ScreenScrollView ref={scrollViewRef} onLayout={scrollToFocusedNote}>
         <Controller
           control={form.control}
           name="name"

@@ -10,16 +10,17 @@ import { FAB_CLEARANCE } from '../../components/FAB';
 import { LoadingState } from '../../components/LoadingState';
 import type { ProjectListItem } from '../../database/projectRepository';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useSyncNow } from '../../hooks/useSyncNow';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useAppSelector } from '../../store/hooks';
 import { useListProjectsQuery } from '../../store/projectApi';
+import { selectIsRestoring } from '../../store/syncSlice';
 import { SPACING } from '../../theme';
 import { ActiveRecordingNotices } from './ActiveRecordingNotices';
 import { ProjectCard } from './ProjectCard';
 
 const PAGE_SIZE = 30;
 
-export interface ProjectListProps {
+interface ProjectListProps {
   status: ProjectStatus | null;
   onCreate: () => void;
   onClearFilter: () => void;
@@ -33,8 +34,8 @@ export function ProjectList({ status, onCreate, onClearFilter }: ProjectListProp
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ProjectListItem>>(null);
   const paddingBottom = useBottomInset() + FAB_CLEARANCE;
-  const isRestoring = useAppSelector(({ sync }) => sync.isSyncing && sync.lastSyncedAt === null);
-  const [syncNow, isRefreshing] = useSyncNow();
+  const isRestoring = useAppSelector(selectIsRestoring);
+  const refreshControl = useSyncRefreshControl();
   // One query reads all loaded pages, so a concurrent write cannot repeat or skip a row.
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: projects, error, refetch } = useListProjectsQuery({ status, limit });
@@ -63,6 +64,7 @@ export function ProjectList({ status, onCreate, onClearFilter }: ProjectListProp
         title={t('projects.empty.title')}
         message={t('projects.empty.message')}
         action={{ label: t('projects.create'), onPress: onCreate }}
+        refreshControl={refreshControl}
       />
     );
   }
@@ -73,8 +75,7 @@ export function ProjectList({ status, onCreate, onClearFilter }: ProjectListProp
       renderItem={renderProject}
       ListHeaderComponent={ActiveRecordingNotices}
       keyExtractor={project => project.id}
-      refreshing={isRefreshing}
-      onRefresh={syncNow}
+      refreshControl={refreshControl}
       onEndReached={() => {
         if (projects.length === limit) setLimit(limit + PAGE_SIZE);
       }}

@@ -10,7 +10,7 @@ import { Column } from '../../components/Stack';
 import { SPACING } from '../../theme';
 import { DateField } from './DateField';
 
-export interface TourDateFieldsProps {
+interface TourDateFieldsProps {
   isLocked: boolean;
 }
 

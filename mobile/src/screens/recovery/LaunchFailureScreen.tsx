@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 
-export interface LaunchFailureScreenProps {
+interface LaunchFailureScreenProps {
   error: unknown;
   onRetry: () => void;
 }

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Stack';
 
-export interface SettingsCardProps {
+interface SettingsCardProps {
   icon: LucideIcon;
   title: string;
   children: ReactNode;

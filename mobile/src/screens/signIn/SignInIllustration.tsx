@@ -9,6 +9,10 @@ const CONTOUR_PATH =
   'M-78-10C-76-48-44-70-6-72 30-74 50-58 68-34 88-8 86 24 62 48 40 70 8 72-22 68-58 62-80 28-78-10Z';
 const CONTOUR_SCALES = [1.15, 1.6, 2.1, 2.7, 3.35, 4.1, 4.9];
 const ROUTE_PATH = 'M-150 360C-150 290-40 280-60 220S-170 170-130 105-40 90 0 0';
+const WAYPOINTS = [
+  { cx: -130, cy: 105 },
+  { cx: -60, cy: 220 },
+];
 const GAP_PATH = 'M0 0C40-70 130-40 130-110S40-190 80-250 170-300 170-360';
 
 /** A route that climbs a contour map to the mark. The canvas is centered and cropped to fit. */
@@ -42,22 +46,16 @@ export function SignInIllustration(): ReactElement {
           strokeDasharray="1 10"
           strokeLinecap="round"
         />
-        <Circle
-          cx={-130}
-          cy={105}
-          r={8}
-          fill={colors.surface}
-          stroke={colors.routeLine}
-          strokeWidth={4}
-        />
-        <Circle
-          cx={-60}
-          cy={220}
-          r={8}
-          fill={colors.surface}
-          stroke={colors.routeLine}
-          strokeWidth={4}
-        />
+        {WAYPOINTS.map(center => (
+          <Circle
+            key={center.cy}
+            {...center}
+            r={8}
+            fill={colors.surface}
+            stroke={colors.routeLine}
+            strokeWidth={4}
+          />
+        ))}
       </Svg>
       <View style={styles.mark}>
         <BrandMark size={76} />

@@ -14,7 +14,7 @@ import type { SessionNotice } from '../../session/sessionState';
 import { SPACING } from '../../theme';
 import { SignInIllustration } from './SignInIllustration';
 
-export interface SignInScreenProps {
+interface SignInScreenProps {
   isSigningIn: boolean;
   notice: SessionNotice | null;
 }
@@ -43,11 +43,10 @@ export function SignInScreen({ isSigningIn, notice }: SignInScreenProps): ReactE
             {t('signIn.purpose')}
           </AppText>
         </Column>
-        {notice && (
-          <Banner
-            tone={notice === 'session_expired' ? 'warning' : 'error'}
-            title={t(`session.notice.${notice}`)}
-          />
+        {notice === 'session_expired' ? (
+          <Banner title={t('session.notification.title')} message={t(`session.notice.${notice}`)} />
+        ) : (
+          notice && <Banner tone="error" title={t(`session.notice.${notice}`)} />
         )}
         <LanguageControl />
         <AppText variant="caption" color={isConnected ? 'textSecondary' : 'warning'} isCentered>

@@ -13,7 +13,7 @@ import { CategoryCounts } from './CategoryCounts';
 import { GapNote } from './GapNote';
 import type { TourDay } from './useTourSummary';
 
-export interface DayCardProps extends TourDay {
+interface DayCardProps extends TourDay {
   onSelectDay: (localDate: string) => void;
 }
 

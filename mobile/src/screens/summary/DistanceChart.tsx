@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, SPACING } from '../../theme';
 import type { TourDay } from './useTourSummary';
 
-export interface DistanceChartProps {
+interface DistanceChartProps {
   days: readonly TourDay[];
   onSelectDay: (localDate: string) => void;
 }

@@ -9,7 +9,7 @@ import type { ExportRequest } from '../../export/ExportService';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUserServices } from '../../hooks/useServices';
 
-export interface ExportControlsProps {
+interface ExportControlsProps {
   request: ExportRequest;
   isDisabled: boolean;
 }

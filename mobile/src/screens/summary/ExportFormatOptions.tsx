@@ -20,7 +20,7 @@ const FORMAT_OPTIONS = [
   { format: 'days_csv', icon: ChartColumn },
 ] as const;
 
-export interface ExportFormatOptionsProps {
+interface ExportFormatOptionsProps {
   selectedFormat: ExportFormat;
   hasPins: boolean;
   onSelect: (format: ExportFormat) => void;

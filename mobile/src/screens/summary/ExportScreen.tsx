@@ -13,10 +13,8 @@ import { useGetProjectQuery } from '../../store/projectApi';
 import { SPACING } from '../../theme';
 import { DayChips } from '../map/DayChips';
 import { useProjectDay } from '../map/useProjectDay';
-import {
-  RouteDownloadNotice,
-  useRouteDownloadFraction,
-} from '../projectDetail/RouteDownloadNotice';
+import { RouteDownloadNotice } from '../projectDetail/RouteDownloadNotice';
+import { useRouteDownloadFraction } from '../projectDetail/useRouteDownloadFraction';
 import { ExportControls } from './ExportControls';
 import { ExportFormatOptions } from './ExportFormatOptions';
 

@@ -1,11 +1,10 @@
+import { MIN_REPORTED_GAP_LENGTH_M } from '@ovoo/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { useFormatters } from '../../hooks/useFormatters';
 
-const MIN_REPORTED_GAP_LENGTH_M = 100;
-
-export interface GapNoteProps extends AppTextProps {
+interface GapNoteProps extends AppTextProps {
   gapLengthM?: number;
 }
 

@@ -9,7 +9,7 @@ import { CategoryCounts } from './CategoryCounts';
 import { GapNote } from './GapNote';
 import type { TourDay } from './useTourSummary';
 
-export interface TotalsCardProps extends Pick<TourDay, 'totals' | 'pins'> {
+interface TotalsCardProps extends Pick<TourDay, 'totals' | 'pins'> {
   dayCount: number;
 }
 

@@ -7,7 +7,7 @@ import { createPointsApi, type PointsApi } from './pointsApi';
 import { createProjectsApi, type ProjectsApi } from './projectsApi';
 import { createUsersApi, type UsersApi } from './usersApi';
 
-/** Every method rejects with `NetworkError` or `HttpError`. */
+/** A method rejects with `NetworkError`, `HttpError` or the error of an unreadable keystore. */
 export type ApiClient = UsersApi &
   ProjectsApi &
   PointsApi &

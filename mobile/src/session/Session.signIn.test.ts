@@ -86,7 +86,7 @@ describe('launch', () => {
     device.keystore.isReadable = false;
 
     const { session, createApi } = await launchSession(device);
-    await expect(createApi().listProjects()).rejects.toMatchObject({ name: 'NetworkError' });
+    await expect(createApi().listProjects()).rejects.toThrow('The keystore is not readable');
     expect(session.getState()).toMatchObject({ user: { id: account.id } });
 
     device.keystore.isReadable = true;

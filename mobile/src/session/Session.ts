@@ -134,7 +134,7 @@ export class Session {
       storage: this.storage,
       oauthApi: this.oauthApi,
       onExpired: () => void this.forceSignOut().catch(this.reportUnexpectedError),
-      onKeystoreError: once(this.reportUnexpectedError),
+      onWriteError: once(this.reportUnexpectedError),
     });
     this.setState({ status: 'signed_in', user });
   }

@@ -13,7 +13,7 @@ interface UserCredentialsOptions {
   storage: SessionStorage;
   oauthApi: OAuthApi;
   onExpired: () => void;
-  onKeystoreError: (error: unknown) => void;
+  onWriteError: (error: unknown) => void;
 }
 
 /** The tokens of one sign-in. After `close`, it neither returns nor stores a token. */
@@ -31,7 +31,7 @@ export class UserCredentials implements Credentials {
   readonly getAccessToken = async (): Promise<string> => {
     this.assertOpen();
     if (!this.tokens) {
-      const storedTokens = await this.loadTokens();
+      const storedTokens = await this.options.storage.loadTokens(this.options.userId);
       this.assertOpen();
       this.tokens ??= storedTokens;
     }
@@ -51,17 +51,8 @@ export class UserCredentials implements Credentials {
     this.isClosed = true;
   }
 
-  private async loadTokens(): Promise<TokenPair | null> {
-    try {
-      return await this.options.storage.loadTokens(this.options.userId);
-    } catch (error) {
-      this.options.onKeystoreError(error);
-      return throwNetworkError(error);
-    }
-  }
-
   private async rotateTokens(): Promise<string> {
-    const { userId, storage, oauthApi, onKeystoreError } = this.options;
+    const { userId, storage, oauthApi, onWriteError } = this.options;
     const { refreshToken } = this.tokens ?? this.expireSession();
     const newTokens = await oauthApi
       .refreshTokens(refreshToken)
@@ -73,7 +64,7 @@ export class UserCredentials implements Credentials {
       await storage.saveTokens(userId, newTokens);
       this.tokens = newTokens;
     } catch (error) {
-      onKeystoreError(error);
+      onWriteError(error);
       // Using the unstored refresh token would invalidate the stored one, which a restart loads.
       this.tokens = { accessToken: newTokens.accessToken, refreshToken };
     }

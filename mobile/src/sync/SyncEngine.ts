@@ -163,17 +163,13 @@ export class SyncEngine {
     });
     if (outcome.hasSkippedWork) {
       this.scheduleRetry();
-    } else {
-      this.failedCycleCount = 0;
-      this.scheduleCycle(
-        await getNextCycleDelayMs(
-          dependencies.database,
-          downloadBackoff,
-          dependencies.device.clock.getTimeMs(),
-        ),
-      );
+      return 'server_error';
     }
-    return outcome.hasServerError ? 'server_error' : null;
+    const nowMs = dependencies.device.clock.getTimeMs();
+    const delayMs = await getNextCycleDelayMs(dependencies.database, downloadBackoff, nowMs);
+    this.failedCycleCount = 0;
+    this.scheduleCycle(delayMs);
+    return outcome.hasServerError && delayMs !== Infinity ? 'server_error' : null;
   }
 
   /** On a weak signal the device stays "connected", so a response after a failed cycle is a reconnection. */

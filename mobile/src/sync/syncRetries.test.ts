@@ -171,3 +171,11 @@ it('sends a record that is in backoff as soon as another request succeeds again'
   await device.advanceTime(2_000);
   expect(server.listPins(projectId)).toHaveLength(1);
 });
+
+it('reports no problem when every record of a failed batch then succeeds singly', async () => {
+  const { phone, network, projectId } = await createPhoneWithProject();
+  network.injectFault('server_error', { route: PIN_ROUTE, count: 1 });
+  await Promise.all([phone.createPin(projectId), phone.createPin(projectId)]);
+  await phone.user.sync.syncNow();
+  expect(phone.user.sync.getStatus()).toMatchObject({ pendingCount: 0, problem: null });
+});

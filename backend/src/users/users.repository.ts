@@ -10,12 +10,11 @@ export const USER_COLUMNS =
 export class UsersRepository implements CredentialsRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Returns null when `email` is registered. The id of an erased user is replaced by a random one. */
+  /** Returns null when `email` is registered. */
   insertUser(user: User & { email: string; passwordHash: string }): Promise<User | null> {
     return this.database.queryRow(
       `INSERT INTO users (id, email, password_hash, display_name, role, locale, approved)
-       VALUES (COALESCE((SELECT gen_random_uuid() FROM erased_users WHERE id = $1), $1),
-               $2, $3, $4, $5, $6, $7)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)
        ON CONFLICT DO NOTHING
        RETURNING ${USER_COLUMNS}`,
       [

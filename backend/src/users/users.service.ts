@@ -1,11 +1,9 @@
-import { createHmac } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DEFAULT_LOCALE, type Locale, type User } from '@ovoo/core';
-import { v4 as createUuid } from 'uuid';
-import { Configuration } from '../config/configuration';
 import { FieldError } from '../pages/forms';
 import { normalizeEmail, type Credentials } from '../security/credential.schemas';
 import { hashPassword } from '../security/passwords';
+import { UserIdsService } from './user-ids.service';
 import { UsersRepository } from './users.repository';
 
 export type NewUser = Credentials &
@@ -15,17 +13,18 @@ export type NewUser = Credentials &
 @Injectable()
 export class UsersService {
   constructor(
-    private readonly configuration: Configuration,
+    private readonly userIds: UserIdsService,
     private readonly users: UsersRepository,
   ) {}
 
   async createUser(newUser: NewUser): Promise<User> {
     const { displayName, role = 'guide', locale = DEFAULT_LOCALE, approved = false } = newUser;
     const email = normalizeEmail(newUser.email);
+    const passwordHash = await hashPassword(newUser.password);
     const user = await this.users.insertUser({
-      id: this.deriveUserId(email),
+      id: await this.userIds.deriveUserId(email),
       email,
-      passwordHash: await hashPassword(newUser.password),
+      passwordHash,
       displayName,
       role,
       locale,
@@ -38,14 +37,5 @@ export class UsersService {
   async changeLocale(user: User, locale: Locale): Promise<User> {
     await this.users.updateLocale(user.id, locale);
     return { ...user, locale };
-  }
-
-  /**
-   * A phone stores its records under the user id. When a database restore loses an account, the
-   * same address therefore has to register to the same id, or those records could never sync.
-   */
-  private deriveUserId(email: string): string {
-    const hmac = createHmac('sha256', this.configuration.jwtSecret).update(`user-id:${email}`);
-    return createUuid({ random: hmac.digest() });
   }
 }

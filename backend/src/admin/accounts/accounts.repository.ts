@@ -87,9 +87,4 @@ export class AccountsRepository {
   async deleteAccount(transaction: Transaction, id: string): Promise<void> {
     await transaction.execute('DELETE FROM users WHERE id = $1', [id]);
   }
-
-  /** Without this, a new account of the same address would receive the erased records from a phone. */
-  async reserveErasedId(transaction: Transaction, id: string): Promise<void> {
-    await transaction.execute('INSERT INTO erased_users (id) VALUES ($1)', [id]);
-  }
 }

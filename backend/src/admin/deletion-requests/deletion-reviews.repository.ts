@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { DeletionRequest } from '@ovoo/core';
 import { DatabaseService } from '../../database/database.service';
+import type { SqlExecutor } from '../../database/sql-executor';
 import { queryPage, type Page } from '../paging';
 
 export interface DeletionRequestSummary extends Omit<DeletionRequest, 'requestedAt'> {
   displayName: string;
   email: string;
+  isUserDisabled: boolean;
   /** The server's time; `requestedAt` comes from a phone's clock. */
   receivedAt: string;
   completedAt: string | null;
@@ -16,7 +18,8 @@ export interface DeletionRequestSummary extends Omit<DeletionRequest, 'requested
 const SELECT_REQUESTS = `
   SELECT deletion_requests.id, user_id AS "userId", project_ids AS "projectIds", status,
     received_at AS "receivedAt", completed_at AS "completedAt", display_name AS "displayName", email,
-    last_sync_at AS "lastSyncAt", last_sync_at > completed_at AS "hasSyncedSinceCompletion"
+    disabled AS "isUserDisabled", last_sync_at AS "lastSyncAt",
+    last_sync_at > completed_at AS "hasSyncedSinceCompletion"
   FROM deletion_requests JOIN users ON users.id = user_id`;
 
 @Injectable()
@@ -33,8 +36,8 @@ export class DeletionReviewsRepository {
     );
   }
 
-  findRequest(id: string): Promise<DeletionRequestSummary | null> {
-    return this.database.queryRow(`${SELECT_REQUESTS} WHERE deletion_requests.id = $1`, [id]);
+  findRequest(sql: SqlExecutor, id: string): Promise<DeletionRequestSummary | null> {
+    return sql.queryRow(`${SELECT_REQUESTS} WHERE deletion_requests.id = $1`, [id]);
   }
 
   /** Counts the soft-deleted rows that still hold content. */

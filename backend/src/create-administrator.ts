@@ -8,7 +8,6 @@ import {
 import { AdministratorsService } from './admin/administrators/administrators.service';
 import { readPassword } from './admin/administrators/read-password';
 import { AuditRepository } from './admin/audit/audit.repository';
-import type { Configuration } from './config/configuration';
 import { environmentSchema } from './config/environment.schema';
 import { DatabaseService } from './database/database.service';
 import { migrateDatabase } from './database/migrate-database';
@@ -58,7 +57,7 @@ async function runCommand(): Promise<string> {
   const database = new DatabaseService({
     databaseUrl: options.DATABASE_URL,
     databasePoolSize: 1,
-  } as Configuration);
+  });
   const administrators = new AdministratorsService(
     database,
     new AdministratorsRepository(database),

@@ -16,11 +16,12 @@ export function normalizeEmail(email: string): string {
     .toLowerCase();
 }
 
+// An address is never verified and cannot be changed, so a typo has to be rejected here.
 export const emailSchema = z
   .string()
   .overwrite(normalizeEmail)
-  .pipe(createTextSchema(MAX_EMAIL_LENGTH))
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail }));
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email());
 
 export const passwordSchema = z
   .string()

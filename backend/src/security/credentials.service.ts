@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { parseForm } from '../pages/forms';
 import { PageError } from '../pages/page.error';
 import { credentialsSchema } from './credential.schemas';
 import { verifyPassword } from './passwords';
@@ -24,8 +25,7 @@ export class CredentialsService {
     form: unknown,
     address: string,
   ): Promise<string> {
-    const { data: credentials } = credentialsSchema.safeParse(form);
-    if (!credentials) throw new PageError(401, 'invalidCredentials');
+    const credentials = parseForm(credentialsSchema, form);
     const account = await repository.findCredentials(credentials.email);
     const isVerified = await this.throttle.limitPasswordAttempt(
       account?.id ?? credentials.email,

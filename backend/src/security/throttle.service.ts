@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { normalizeIp } from '@nestjs/throttler';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { PageError } from '../pages/page.error';
+import { normalizeAddress } from './normalize-address';
 
 const FAILURE_WINDOW_SECONDS = 15 * 60;
 const HOUR_SECONDS = 60 * 60;
@@ -23,7 +23,7 @@ function createLimiter(
 }
 
 function getClientKey(account: string, address: string): string {
-  return `${normalizeIp(address)} ${account}`;
+  return `${normalizeAddress(address)} ${account}`;
 }
 
 async function decrementCounters(counters: Counter[]): Promise<void> {
@@ -67,7 +67,10 @@ export class ThrottleService {
     const clientKey = getClientKey(account, address);
     const counters: Counter[] = [[this.clientFailures, clientKey]];
     if (!(await this.knownClients.get(clientKey))) {
-      counters.push([this.accountFailures, account], [this.addressFailures, normalizeIp(address)]);
+      counters.push(
+        [this.accountFailures, account],
+        [this.addressFailures, normalizeAddress(address)],
+      );
     }
     await incrementCounters(counters);
     if (!(await verify())) return false;
@@ -83,10 +86,10 @@ export class ThrottleService {
   }
 
   limitRegistration(address: string): Promise<void> {
-    return incrementCounters([[this.registrations, normalizeIp(address)]]);
+    return incrementCounters([[this.registrations, normalizeAddress(address)]]);
   }
 
   limitAnonymousSession(address: string): Promise<void> {
-    return incrementCounters([[this.anonymousSessions, normalizeIp(address)]]);
+    return incrementCounters([[this.anonymousSessions, normalizeAddress(address)]]);
   }
 }

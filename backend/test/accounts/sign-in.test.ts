@@ -68,6 +68,15 @@ describe('hosted page', () => {
     expect((await backend.oauth.getUser(tokens.access_token)).body.id).toBe(id);
   });
 
+  test.each([
+    ['email', 'bold@example,test'],
+    ['password', ''],
+  ])('names the field when %s is %p', async (fieldName, value) => {
+    const account = await backend.createAccount();
+    const response = await backend.oauth.submitCredentials({ ...account, [fieldName]: value });
+    expect(getPageText(response)).toContain(t(`fieldErrors.${fieldName}`));
+  });
+
   test('answers a wrong password and an unknown address alike, and keeps only the address', async () => {
     const { email } = await backend.createAccount();
     const password = 'incorrect-password';

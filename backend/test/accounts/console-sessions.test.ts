@@ -1,5 +1,6 @@
 import { AdministratorsService } from '../../src/admin/administrators/administrators.service';
 import type { Credentials } from '../../src/security/credential.schemas';
+import { waitUntil } from '../wait-until';
 import { createAdministrator, getPageText, openConsole, PageClient, t } from './page-client';
 import { useConsole } from './use-console';
 
@@ -31,6 +32,24 @@ test('a cookie is valid only from its sign-in to its sign-out', async () => {
 
   await client.submitForm('/admin/sign-out');
   expect(await getStatusWithCookie(cookies)).toBe(303);
+});
+
+test('an action that ends after the sign-out does not restore the session', async () => {
+  await client.signInToConsole(credentials);
+  const { id } = backend.client.account;
+
+  const { pendingResponse } = await backend.database.runTransaction(async transaction => {
+    await transaction.execute('SELECT FROM users WHERE id = $1 FOR UPDATE', [id]);
+    const pendingResponse = client.submitForm(`/admin/accounts/${id}/role`, { role: 'guide' });
+    const blockedQueries =
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    await waitUntil(async () => (await backend.database.execute(blockedQueries)) > 0);
+    await client.submitForm('/admin/sign-out');
+    return { pendingResponse };
+  });
+
+  expect((await pendingResponse).headers.location).toBe('/admin/sign-in');
+  expect((await client.openPage('/admin/accounts')).status).toBe(303);
 });
 
 test('a password reset ends the administrator’s sessions', async () => {

@@ -57,6 +57,12 @@ test('a PDF that the office assigns to a new draft opens offline after the guide
   ).toBeVisible();
 });
 
+test('the year of a date field takes at most four digits', async ({ office }) => {
+  await office.openPath('/admin/projects');
+  await office.getField('projects.fromDate').pressSequentially('1111111111');
+  await expect(office.getField('projects.fromDate')).toHaveValue('1111-11-11');
+});
+
 test('a completed deletion request erases the server’s copy, and an offline phone purges its own', async ({
   app,
   panel,

@@ -15,6 +15,7 @@
   left: 8px;
 }
 .skip-link:not(:focus) {
+  opacity: 0;
   transform: translateY(-200%);
 }
 
@@ -49,6 +50,11 @@
   min-height: 48px;
   margin: -8px 0 -8px -6px;
   text-decoration: none;
+}
+.back-link span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .filters {

@@ -64,6 +64,10 @@ select.input {
   outline: 2px solid var(--primary);
   outline-offset: -1px;
 }
+.file-picker:has([aria-invalid='true']) {
+  border-color: var(--error);
+  outline-color: var(--error);
+}
 
 .input-group {
   position: relative;

@@ -89,6 +89,9 @@ tbody th,
   .free-text {
     min-width: 7rem;
   }
+  .email-cell {
+    min-width: 13rem;
+  }
 }
 
 /* Each row becomes a list of label and value pairs. */

@@ -1,5 +1,11 @@
 import type { ParsedUrlQueryInput } from 'node:querystring';
-import { formatKilometers, getCategoryLabel, type CategoryId, type Locale } from '@ovoo/core';
+import {
+  formatKilometers,
+  getCategoryLabel,
+  MIN_REPORTED_GAP_LENGTH_M,
+  type CategoryId,
+  type Locale,
+} from '@ovoo/core';
 import { createQueryUrl } from './page-locals.middleware';
 import { translateKey } from './translate';
 
@@ -14,6 +20,12 @@ export function createDatetimeFormatter(timeZone: string): (datetime: string) =>
   // The Swedish locale's short format is ISO 8601's.
   const format = Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
   return datetime => format.format(new Date(datetime));
+}
+
+function formatDistance(lengthM: number, locale: Locale): string {
+  const kilometers = Number(formatKilometers(lengthM));
+  const unit = translateKey(locale, 'projects.kilometerUnit');
+  return `${kilometers.toLocaleString('en', { minimumFractionDigits: 1 })} ${unit}`;
 }
 
 function formatFileSize(bytes: number): string {
@@ -36,12 +48,14 @@ export function createViewHelpers(
     equals: (left: unknown, right: unknown) => left === right,
     hasFilter: ({ page, ...filter }: Record<string, unknown> = {}) =>
       Object.values(filter).some(Boolean),
+    isReportedGap: (gapLengthM: number) => gapLengthM >= MIN_REPORTED_GAP_LENGTH_M,
     getCategoryLabel: (id: CategoryId, { data }: HelperOptions) =>
       getCategoryLabel(id, data.root.locale),
     formatPercentage: (part: number, total: number) => `${total && (100 * part) / total}%`,
     formatDatetime: createDatetimeFormatter(timeZone),
     formatNumber: (value: number) => numberFormat.format(value),
-    formatKilometers,
+    formatDistance: (lengthM: number, { data }: HelperOptions) =>
+      formatDistance(lengthM, data.root.locale),
     formatFileSize,
   };
 }

@@ -65,6 +65,23 @@ test('completion needs the confirmation, and then erases the covered content onl
   ]);
 });
 
+test('the review warns that the phone of a disabled account keeps its copy', async () => {
+  const path = await sendRequest(backend.client, []);
+  expect(await backend.office.readPageText(path)).not.toContain(t('accounts.disabledNotice'));
+  await backend.office.submitForm(`/admin/accounts/${backend.client.account.id}/disable`);
+  expect(await backend.office.readPageText(path)).toContain(t('accounts.disabledNotice'));
+});
+
+test('concurrent submissions complete a request once', async () => {
+  const path = await sendRequest(backend.client, []);
+  await Promise.all([1, 2, 3].map(() => backend.office.submitForm(path, { confirmed: 'on' })));
+  expect(
+    await backend.database.queryRows('SELECT action FROM audit_entries WHERE account_id = $1', [
+      backend.client.account.id,
+    ]),
+  ).toEqual([{ action: 'deletion_completed' }]);
+});
+
 test('a completed request shows whether the phone has synced, and can still erase the account', async () => {
   const path = await sendRequest(backend.client, []);
   await backend.office.submitForm(path, { confirmed: 'on' });

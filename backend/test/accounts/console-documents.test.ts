@@ -1,15 +1,23 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { MAX_FILE_BYTES, type ConfirmationDocument } from '@ovoo/core';
 import { listMediaFiles } from '../inspect-storage';
 import { buildTombstone, createPdf } from '../record-factories';
 import { storeProject } from '../store-records';
 import { waitUntil } from '../wait-until';
-import { getPageText, t } from './page-client';
+import { generateCredentials, getPageText, t } from './page-client';
 import { useConsole } from './use-console';
 
 const backend = useConsole();
 
 async function listDocuments(projectId: string): Promise<ConfirmationDocument[]> {
   return (await backend.client.get(`/projects/${projectId}/documents`)).body.documents;
+}
+
+async function createEncryptedPdf(passwordKind: 'userPassword' | 'ownerPassword') {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  pdf.encrypt({ [passwordKind]: generateCredentials().password });
+  return Buffer.from(await pdf.save());
 }
 
 describe('new draft', () => {
@@ -90,14 +98,31 @@ describe('document', () => {
     ['fileEmpty', () => Buffer.alloc(0), ''],
     ['fileUnsupported', () => Buffer.from('plain text'), ''],
     ['fileTooLarge', () => createPdf(MAX_FILE_BYTES + 1), ''],
+    ['filePasswordProtected', () => createEncryptedPdf('userPassword'), ''],
     ['title', () => createPdf(), 'x'.repeat(201)],
   ])('is rejected in its form with the message %s', async (messageKey, createFile, title) => {
     const text = getPageText(
-      await backend.office.submitFile(projectPath, createFile(), 'scan.pdf', title),
+      await backend.office.submitFile(projectPath, await createFile(), 'scan.pdf', title),
     );
     expect(text).toContain(t(`fieldErrors.${messageKey}`));
     expect(text).toContain(t('documents.assign'));
     expect(await listDocuments(projectId)).toEqual([]);
+  });
+
+  test('is accepted when its password only restricts editing', async () => {
+    await backend.office.submitFile(
+      projectPath,
+      await createEncryptedPdf('ownerPassword'),
+      'ticket.pdf',
+    );
+    expect(await listDocuments(projectId)).toMatchObject([{ title: 'ticket' }]);
+  });
+
+  test('has a warning on its page while the owner is disabled and cannot receive it', async () => {
+    const warning = t('accounts.disabledNotice');
+    expect(await backend.office.readPageText(projectPath)).not.toContain(warning);
+    await backend.office.submitForm(`/admin/accounts/${backend.client.account.id}/disable`);
+    expect(await backend.office.readPageText(projectPath)).toContain(warning);
   });
 
   test('is required by its form', async () => {

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { PAGE_SIZE } from '../../src/admin/paging';
 import { buildPoints, buildProject, buildTombstone } from '../record-factories';
 import { storePhoto, storePin, storePoints, storeProject } from '../store-records';
-import { getPageText, t } from './page-client';
+import { getPageText, openConsole, t } from './page-client';
 import { useConsole } from './use-console';
 
 const backend = useConsole();
@@ -57,6 +57,42 @@ test('the page, the list and the CSV file give the same totals, and no private c
   for (const privateValue of ['Private note', pin.memo, photo.id, '43.57', '104.42']) {
     expect(detail.text + list.text + JSON.stringify(rows)).not.toContain(privateValue);
   }
+});
+
+test('the page and the CSV file report the part of the length that was not recorded', async () => {
+  const { id } = await storeProject(backend.client);
+  await storePoints(backend.client, [
+    ...buildPoints(id, 10),
+    ...buildPoints(id, 10, { firstIndex: 1000 }),
+  ]);
+
+  const text = await backend.office.readPageText(`/admin/projects/${id}`);
+
+  const expectedLength = `11.2 km ${t('projects.gapNote', { distance: '11.0 km' })}`;
+  expect(text).toContain(`${t('projects.length')} ${expectedLength}`);
+  expect(text).toContain(`2026-09-01 ${expectedLength}`);
+  expect(await downloadRows()).toMatchObject([{ [`${t('projects.gapLength')} (km)`]: '11' }]);
+});
+
+test('a length has the digit groups and the unit that the app shows', async () => {
+  const { id } = await storeProject(backend.client);
+  await storePoints(backend.client, [
+    ...buildPoints(id, 1),
+    ...buildPoints(id, 1, { firstIndex: 100_000 }),
+  ]);
+  const manager = await openConsole(backend, 'document_manager');
+  expect(await manager.readPageText(`/admin/projects/${id}?ui_locales=mn`)).toContain('1,112.0 км');
+});
+
+test('only a filtered list offers to clear the filter', async () => {
+  await storeProject(backend.client);
+  const { office } = backend;
+  expect(await office.readPageText(`/admin/projects${getOwnerQuery()}`)).toContain(
+    t('console.clearFilter'),
+  );
+  expect(await office.readPageText('/admin/projects?page=1')).not.toContain(
+    t('console.clearFilter'),
+  );
 });
 
 test.each([

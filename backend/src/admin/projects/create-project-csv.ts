@@ -27,6 +27,7 @@ export function createProjectCsv(
     [t('projects.endDate'), project => project.endDate],
     [t('console.status'), project => t(`statuses.${project.status}`)],
     [`${t('projects.length')} (km)`, project => Number(formatKilometers(project.lengthM))],
+    [`${t('projects.gapLength')} (km)`, project => Number(formatKilometers(project.gapLengthM))],
     [t('projects.points'), project => project.pointCount],
     [t('projects.pins'), project => project.pinCount],
     ...CATEGORY_IDS.map((categoryId): Column => [

@@ -23,6 +23,7 @@ import { ConsoleController, CurrentAdministrator } from '../console.decorators';
 import { IdParametersDto } from '../query.schemas';
 import { redirectAfterAction } from '../redirect-after-action';
 import { DocumentFormFilter } from './document-form.filter';
+import { isPasswordProtected } from './is-password-protected';
 import { ProjectActionsService } from './project-actions.service';
 import { ProjectReportsService } from './project-reports.service';
 import { documentFormSchema, DocumentParametersDto } from './projects.dto';
@@ -47,6 +48,9 @@ export class DocumentAssignmentsController {
   ): Promise<void> {
     if (!file) throw new FieldError({ file: 'fileMissing' });
     if (file.size === 0) throw new FieldError({ file: 'fileEmpty' });
+    // The app has no password prompt, and the owner may first open the document without a signal.
+    if (await isPasswordProtected(file.path))
+      throw new FieldError({ file: 'filePasswordProtected' });
     const { title } = parseForm(documentFormSchema, {
       title:
         (typeof enteredTitle === 'string' && enteredTitle.trim()) ||

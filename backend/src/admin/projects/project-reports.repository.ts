@@ -14,6 +14,7 @@ export interface ProjectSummary extends Pick<
   ownerId: string;
   ownerName: string;
   ownerEmail: string;
+  isOwnerDisabled: boolean;
   lastSyncAt: string | null;
   pointCount: number;
   pinCount: number;
@@ -37,7 +38,7 @@ const COUNT_MEDIA = 'SELECT count(*) FROM media WHERE project_id = projects.id A
 const SELECT_PROJECTS = `
   SELECT projects.id, name, start_date AS "startDate", end_date AS "endDate", status,
     owner_id AS "ownerId", display_name AS "ownerName", email AS "ownerEmail",
-    last_sync_at AS "lastSyncAt",
+    disabled AS "isOwnerDisabled", last_sync_at AS "lastSyncAt",
     (SELECT COALESCE(sum(point_count), 0) FROM route_days WHERE project_id = projects.id) AS "pointCount",
     (SELECT count(*) FROM pins WHERE project_id = projects.id AND NOT deleted) AS "pinCount",
     (${COUNT_MEDIA} AND kind = 'photo') AS "photoCount",

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { CATEGORIES, type Category } from '@ovoo/core';
+import { CATEGORIES, type Category, type RouteLength } from '@ovoo/core';
 import { groupBy, sumBy, union } from 'es-toolkit';
 import { requireFound } from '../../pages/page.error';
 import type { CategoryCount } from '../../pins/pins.repository';
 import { PinsService } from '../../pins/pins.service';
-import { RouteLengthsService, type DayLength } from '../../points/route-lengths.service';
+import type { DayLength } from '../../points/route-days.repository';
+import { RouteLengthsService } from '../../points/route-lengths.service';
 import type { Page } from '../paging';
 import {
   ProjectReportsRepository,
@@ -13,18 +14,24 @@ import {
 } from './project-reports.repository';
 import type { ProjectFilterDto } from './projects.dto';
 
-export interface ProjectReport extends ProjectSummary {
-  /** The sum of the unrounded days, as in the app. */
-  lengthM: number;
+export interface ProjectReport extends ProjectSummary, RouteLength {
   maxDayLengthM: number;
   /** The local dates that have points or pins. */
-  days: { localDate: string; lengthM: number; pinCount: number }[];
+  days: (RouteLength & { localDate: string; pinCount: number })[];
   categories: (Category & { pinCount: number })[];
 }
 
 export interface ProjectDetail {
   project: ProjectReport;
   documents: DocumentSummary[];
+}
+
+/** Sums the unrounded days, as the app does. */
+function sumLengths(days: RouteLength[]): RouteLength {
+  return {
+    lengthM: sumBy(days, day => day.lengthM),
+    gapLengthM: sumBy(days, day => day.gapLengthM),
+  };
 }
 
 function createReport(
@@ -40,11 +47,11 @@ function createReport(
   );
   return {
     ...project,
-    lengthM: sumBy(dayLengths, day => day.lengthM),
+    ...sumLengths(dayLengths),
     maxDayLengthM: Math.max(0, ...dayLengths.map(day => day.lengthM)),
     days: localDates.toSorted().map(localDate => ({
       localDate,
-      lengthM: dayLengths.find(day => day.localDate === localDate)?.lengthM ?? 0,
+      ...sumLengths(dayLengths.filter(day => day.localDate === localDate)),
       pinCount: countPins(count => count.localDate === localDate),
     })),
     categories: Object.values(CATEGORIES).map(category => ({

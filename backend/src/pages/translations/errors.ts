@@ -33,6 +33,8 @@ const ko = {
     fileEmpty: '빈 파일입니다. 다른 파일을 선택하세요.',
     fileTooLarge: '파일이 {{maxFileMegabytes}}MB를 넘습니다.',
     fileUnsupported: '파일 내용이 PDF, JPG, PNG가 아니거나 손상되었습니다.',
+    filePasswordProtected:
+      '암호가 걸린 PDF는 앱에서 열리지 않습니다. 암호 없이 저장한 파일을 선택하세요.',
     confirmed: '삭제하려면 확인란을 선택하세요.',
   },
 };
@@ -74,6 +76,8 @@ const mn: typeof ko = {
     fileEmpty: 'Файл хоосон байна. Өөр файл сонгоно уу.',
     fileTooLarge: 'Файл {{maxFileMegabytes}} МБ-аас том байна.',
     fileUnsupported: 'Файл PDF, JPG, PNG биш эсвэл гэмтсэн байна.',
+    filePasswordProtected:
+      'Нууц үгтэй PDF аппад нээгдэхгүй. Нууц үггүйгээр хадгалсан файл сонгоно уу.',
     confirmed: 'Устгахын тулд нүдийг чагтална уу.',
   },
 };

@@ -150,11 +150,12 @@ describe('a server restored from an older backup', () => {
     const { server, phone, pin, readServer } = await createSyncedTour();
     await reopenApps(phone);
     const backup = await server.createBackup();
-    phone.device.network.injectFault('lost_request', { route: 'GET /projects', count: 1 });
+    phone.device.network.injectFault('lost_request', { route: 'GET /projects' });
     await phone.editPin(pin.id, { memo: 'Баянзаг' });
     await reopenApps(phone);
 
     await server.restoreBackup(backup);
+    phone.device.network.clearFaults();
     await phone.device.advanceTime(MINUTE_MS);
 
     expect((await readServer()).records.pins).toMatchObject([{ memo: 'Баянзаг' }]);

@@ -15,12 +15,6 @@ export class BrowserFileSystem implements FileSystem {
     return Promise.resolve();
   }
 
-  async listDirectory(path: string): Promise<string[]> {
-    const descendantPaths = await this.listDescendants(path);
-    const names = descendantPaths.map(entry => entry.slice(path.length + 1).replace(/\/.*/, ''));
-    return [...new Set(names)];
-  }
-
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
     await this.copyFile(sourcePath, destinationPath);
     await this.deletePath(sourcePath);

@@ -7,8 +7,6 @@ export interface FileSystem {
   readonly cacheDirectory: string;
   /** Creates missing parents. Succeeds if the directory exists. */
   createDirectory(path: string): Promise<void>;
-  /** Returns the names of the entries of an existing directory. */
-  listDirectory(path: string): Promise<string[]>;
   /** `destinationPath` must not exist, and its directory must. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** `destinationPath` must not exist, and its directory must. */

@@ -20,7 +20,6 @@ export const fileSystem: FileSystem = {
   storageDirectory: `${fs.DocumentDirectoryPath}/records`,
   cacheDirectory: fs.CachesDirectoryPath,
   createDirectory: path => fs.mkdir(path, { ...FILE_OPTIONS, NSURLIsExcludedFromBackupKey: true }),
-  listDirectory: path => fs.readdir(path),
   moveFile: (sourcePath, destinationPath) => fs.moveFile(sourcePath, destinationPath, FILE_OPTIONS),
   copyFile: (sourcePath, destinationPath) => fs.copyFile(sourcePath, destinationPath, FILE_OPTIONS),
   async deletePath(path) {

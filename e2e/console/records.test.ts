@@ -77,6 +77,7 @@ test('a completed deletion request erases the server’s copy, and an offline ph
   await app.recordNewProject(projectName);
   await panel.playTrack('Walk, 200 m');
   await app.addPin('meal', `Synced ${marker}`, { photos });
+  await panel.stopFixes();
   await app.goBack();
   await app.syncNow();
   await app.getButton(app.t('settings.deletion.action')).click();

@@ -21,7 +21,6 @@ export const pinFieldsSchema = z.object({
   lng: longitudeSchema,
   memo: createTextSchema(MAX_MEMO_LENGTH),
 });
-export type PinFields = z.infer<typeof pinFieldsSchema>;
 
 export const pinSchema = pinFieldsSchema.extend({
   id: idSchema,

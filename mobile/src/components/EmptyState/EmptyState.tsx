@@ -51,5 +51,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xxl },
   text: { alignSelf: 'stretch' },
-  action: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
+  action: { minWidth: 144, marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
 });

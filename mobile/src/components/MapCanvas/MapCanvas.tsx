@@ -57,6 +57,8 @@ export function MapCanvas({
   const insets = fullScreenInsets ?? WINDOW_INSETS;
   const [{ height }, handleLayout] = useLayoutSize();
   const remainingHeight = height - MIN_VERTICAL_CONTROLS_HEIGHT - buttons.length * BUTTON_STRIDE;
+  // `buttons` would cover the route in a compact map. The full-screen map still has them.
+  const isCompact = !!topRight && height < MIN_VERTICAL_CONTROLS_HEIGHT;
 
   const stepDegrees = getGraticuleStepDegrees(camera.zoom);
   const columnIndex = Math.round(camera.center.lng / stepDegrees);
@@ -95,12 +97,13 @@ export function MapCanvas({
             <ScaleBar camera={camera} />
           </View>
           <View style={[styles.buttons, remainingHeight < 0 && styles.buttonRow]}>
-            {buttons.map(button => (
-              <IconButton key={button.label} variant="floating" {...button} />
-            ))}
+            {!isCompact &&
+              buttons.map(button => (
+                <IconButton key={button.label} variant="floating" {...button} />
+              ))}
             <ZoomControl
               zoom={camera.zoom}
-              isHorizontal={height < MIN_VERTICAL_CONTROLS_HEIGHT}
+              isHorizontal={isCompact}
               onChange={cameraController.changeZoom}
             />
           </View>

@@ -12,7 +12,8 @@ const MAX_FONT_SIZE_MULTIPLIER = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
-  maxTitleLineCount?: number;
+  /** Limits the title to one line of smaller text. */
+  isCompact?: boolean;
   /** `large` is for a home tab and has no back button. */
   variant?: 'large' | 'back';
   subtitle?: ReactNode;
@@ -21,7 +22,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
-  maxTitleLineCount = 2,
+  isCompact,
   variant = 'back',
   subtitle,
   actions,
@@ -29,6 +30,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLarge = variant === 'large';
+  const titleVariant = isLarge ? 'title' : 'heading';
   return (
     <Row style={styles.header}>
       {!isLarge && (
@@ -37,8 +39,8 @@ export function ScreenHeader({
       <Column isFlexible style={styles.titles}>
         <AppText
           role="heading"
-          variant={isLarge ? 'title' : 'heading'}
-          numberOfLines={maxTitleLineCount}
+          variant={isCompact ? 'rowTitle' : titleVariant}
+          numberOfLines={isCompact ? 1 : 2}
           maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
           {title}
         </AppText>

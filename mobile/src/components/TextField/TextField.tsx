@@ -81,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 120, maxHeight: 220, textAlignVertical: 'top' },
+  // Three lines when empty, so the pin editor's photo buttons are in view on most phones.
+  multiline: { minHeight: 84, maxHeight: 220, textAlignVertical: 'top' },
 }));

@@ -10,7 +10,7 @@ export const ko = {
   deletion: {
     title: '프로젝트를 삭제할까요?',
     message:
-      '“{{name}}”의 경로, 핀, 사진, 확정서가 이 기기와 서버에서 모두 삭제됩니다. 되돌릴 수 없습니다.',
+      '“{{name}}”의 경로, 핀, 사진, 확정서가 이 휴대폰과 서버에서 모두 삭제됩니다. 되돌릴 수 없습니다.',
     done: '프로젝트를 삭제했습니다',
   },
   figures: {
@@ -32,7 +32,7 @@ export const ko = {
     confirm: '일시정지하고 시작',
   },
   emptyRoute: {
-    notStarted: '기록을 시작하면 경로가 여기에 그려집니다. 인터넷이 없어도 됩니다.',
+    notStarted: '기록을 시작하면 경로가 그려집니다',
     noPoints: '기록된 경로가 없습니다',
   },
   locationProblem: {
@@ -60,7 +60,7 @@ export const ko = {
     advice: '필요 없는 동영상이나 앱을 지워 공간을 확보하세요.',
   },
   otherDevice: {
-    title: '다른 기기에서 기록 중입니다',
+    title: '다른 휴대폰에서 기록 중입니다',
     message: '이 휴대폰으로 기록하려면 ‘이어서 기록’을 누르세요.',
   },
   download: {
@@ -104,7 +104,7 @@ export const mn: typeof ko = {
     confirm: 'Түр зогсоогоод эхлэх',
   },
   emptyRoute: {
-    notStarted: 'Бичиж эхлэхэд маршрут энд зурагдана. Интернэт шаардахгүй.',
+    notStarted: 'Бичиж эхлэхэд маршрут энд зурагдана',
     noPoints: 'Бичигдсэн маршрут алга',
   },
   locationProblem: {
@@ -132,7 +132,7 @@ export const mn: typeof ko = {
     advice: 'Хэрэггүй видео, апп устгаж зай гаргана уу.',
   },
   otherDevice: {
-    title: 'Өөр төхөөрөмж дээр бичиж байна',
+    title: 'Өөр утсан дээр бичиж байна',
     message: 'Энэ утсаар бичих бол «Үргэлжлүүлэх»-ийг дарна уу.',
   },
   download: {

@@ -26,6 +26,7 @@ export const ko = {
     running: '파일을 만드는 중',
     offlineHint: '인터넷이 없어도 파일을 만들 수 있습니다.',
     emptyMessage: '경로를 기록하거나 핀을 추가하면\n파일로 내보낼 수 있습니다.',
+    routeIncomplete: '경로를 모두 내려받아야 내보낼 수 있습니다',
     noPins: '이 기간에는 핀이 없습니다',
     formats: {
       gpx: { title: '경로와 핀 (GPX)', description: '지도 앱이나 GPS 기기에서 열 수 있습니다' },
@@ -69,6 +70,7 @@ export const mn: typeof ko = {
     running: 'Файл үүсгэж байна',
     offlineHint: 'Интернэтгүй үед ч файл үүсгэж болно.',
     emptyMessage: 'Маршрут бичих эсвэл тэмдэглэгээ нэмсний дараа файл болгон гаргаж болно.',
+    routeIncomplete: 'Маршрутыг бүрэн татсаны дараа экспортлоно',
     noPins: 'Энэ хугацаанд тэмдэглэгээ алга',
     formats: {
       gpx: {

@@ -10,7 +10,7 @@ import { Screen, ScreenHeader, ScreenScrollView } from '../../components/Screen'
 import { Row } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { PinEditorSetup } from '../../store/pinApi';
+import type { PinEditorSetup } from '../../store/pinEditorApi';
 import { useGetProjectQuery } from '../../store/projectApi';
 import { SPACING } from '../../theme';
 import { CategoryField } from './CategoryField';
@@ -91,6 +91,7 @@ export function PinEditor(setup: PinEditorSetup): ReactElement {
           position={draft.position}
           categoryId={draft.categoryId}
           mapCenter={setup.mapCenter}
+          routeDate={setup.routeDate}
           isSubmitted={isSubmitted}
           onChange={updateDraft}
         />

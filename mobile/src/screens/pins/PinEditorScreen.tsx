@@ -4,7 +4,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScreenHeader } from '../../components/Screen';
 import { useUserServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/types';
-import { useGetPinEditorSetupQuery } from '../../store/pinApi';
+import { useGetPinEditorSetupQuery } from '../../store/pinEditorApi';
 import { PinEditor } from './PinEditor';
 
 export function PinEditorScreen({ route }: RootScreenProps<'PinEditor'>): ReactElement {

@@ -13,7 +13,6 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FormField';
 import {
   DEFAULT_CAMERA,
@@ -24,37 +23,23 @@ import {
   useMapCamera,
   wrapLongitude,
 } from '../../components/MapCanvas';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { showToast } from '../../components/Toast';
 import type { PinDraft } from '../../database/pinDraftRepository';
 import { useDeviceServices, useUserServices } from '../../hooks/useServices';
 import { getLocalDate } from '../../records/localDate';
-import { SPACING } from '../../theme';
+import type { PinEditorSetup } from '../../store/pinEditorApi';
 import { useRouteSources } from '../map/useRouteSources';
+import { PositionCaption } from './PositionCaption';
 
 const EDITOR_ZOOM = 15;
 const MIN_HEIGHT = 216;
 const WINDOW_HEIGHT_FRACTION = 0.27;
 
-/** Five decimals resolve about 1 m. */
-function PositionCaption({ lat, lng }: Position): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Row isWrapping style={styles.caption}>
-      <AppText variant="caption" color="textSecondary">
-        {t('pins.position.adjustHint')}
-      </AppText>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        isNumeric
-        selectable>{`${lat.toFixed(5)}, ${lng.toFixed(5)}`}</AppText>
-    </Row>
-  );
-}
-
-interface PositionFieldProps extends Pick<PinDraft, 'projectId' | 'position' | 'categoryId'> {
-  mapCenter: Position | null;
+interface PositionFieldProps
+  extends
+    Pick<PinDraft, 'projectId' | 'position' | 'categoryId'>,
+    Pick<PinEditorSetup, 'mapCenter' | 'routeDate'> {
   isSubmitted: boolean;
   onChange: (changes: Partial<PinDraft>) => void;
 }
@@ -64,6 +49,7 @@ export const PositionField = memo(function PositionField({
   position,
   categoryId,
   mapCenter,
+  routeDate,
   isSubmitted,
   onChange,
 }: PositionFieldProps): ReactElement {
@@ -71,7 +57,7 @@ export const PositionField = memo(function PositionField({
   const { clock } = useDeviceServices();
   const { recorder } = useUserServices();
   const windowHeight = useWindowDimensions().height;
-  const sources = useRouteSources(projectId, null);
+  const sources = useRouteSources(projectId, routeDate);
   const cameraController = useMapCamera(
     mapCenter ? { center: mapCenter, zoom: EDITOR_ZOOM } : DEFAULT_CAMERA,
   );
@@ -152,6 +138,5 @@ const MARKER_SCALE = 1.3;
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
-  caption: { justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
   marker: { width: MARKER_SIZE.width * MARKER_SCALE, height: MARKER_SIZE.height * MARKER_SCALE },
 });

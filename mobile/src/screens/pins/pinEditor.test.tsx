@@ -62,6 +62,16 @@ describe('position', () => {
     expect(getMarker()?.position.lat).toBe(43.572);
   });
 
+  test("the map draws only the route of the pin's own day", async () => {
+    const { phone } = await createProjectScenario({ isRecording: true });
+    await phone.device.emitFixes(createFixes(2));
+    phone.device.clock.setTime(Date.parse('2026-09-02T02:00Z'));
+    await phone.device.emitFixes(createFixes(2, 43.6));
+    await openProject(phone);
+    await phone.press('핀 추가');
+    expect(listLatitudes('route', 'route-tail')).toEqual([43.6, 43.601]);
+  });
+
   test('regression 27: editing a memo on the next day at another position keeps position and date', async () => {
     const { phone, projectId } = await createProjectScenario({ isRecording: true });
     await phone.createPin(projectId, { memo: 'lunch' });

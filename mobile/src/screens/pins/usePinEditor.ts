@@ -13,7 +13,8 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { PhotoItem } from '../../media/PhotoService';
 import type { RootScreenProps } from '../../navigation/types';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { useListPhotosQuery, type PinEditorSetup } from '../../store/pinApi';
+import { useListPhotosQuery } from '../../store/pinApi';
+import type { PinEditorSetup } from '../../store/pinEditorApi';
 import { useDateSelection } from '../map/useDateSelection';
 import { useDraftStorage } from './useDraftStorage';
 

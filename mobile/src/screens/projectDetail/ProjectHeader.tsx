@@ -83,7 +83,7 @@ export function ProjectHeader({ project, localDate }: ProjectHeaderProps): React
   return (
     <ScreenHeader
       title={name}
-      maxTitleLineCount={isWindowShort ? 1 : 2}
+      isCompact={isWindowShort}
       subtitle={
         <Row gap="xs">
           <StatusBadge status={project.status} />

@@ -50,5 +50,5 @@ export function RouteFigures({ projectDay }: ProjectDayProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.xs },
-  figure: { flexGrow: 1, alignItems: 'center' },
+  figure: { flexGrow: 1, minWidth: 72, alignItems: 'center' },
 });

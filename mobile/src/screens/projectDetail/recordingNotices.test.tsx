@@ -108,9 +108,9 @@ test('a second phone marks the route as incomplete until it is downloaded, and o
   expect(screen.queryByText(/내려받/)).toBeNull();
   expect(screen.getByLabelText('거리: 0.2 km')).toBeOnTheScreen();
 
-  expect(screen.getByText('다른 기기에서 기록 중입니다')).toBeOnTheScreen();
+  expect(screen.getByText('다른 휴대폰에서 기록 중입니다')).toBeOnTheScreen();
   expect(phone.device.location.watcherCount).toBe(0);
   await phone.press('이어서 기록');
-  expect(screen.queryByText('다른 기기에서 기록 중입니다')).toBeNull();
+  expect(screen.queryByText('다른 휴대폰에서 기록 중입니다')).toBeNull();
   expect(phone.device.location.watcherCount).toBe(1);
 });

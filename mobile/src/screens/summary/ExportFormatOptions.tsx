@@ -22,13 +22,14 @@ const FORMAT_OPTIONS = [
 
 interface ExportFormatOptionsProps {
   selectedFormat: ExportFormat;
-  hasPins: boolean;
+  /** Returns null for a format that can be exported. */
+  getUnavailableReason: (format: ExportFormat) => string | null;
   onSelect: (format: ExportFormat) => void;
 }
 
 export function ExportFormatOptions({
   selectedFormat,
-  hasPins,
+  getUnavailableReason,
   onSelect,
 }: ExportFormatOptionsProps): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function ExportFormatOptions({
     <Column role="radiogroup" aria-label={t('summary.export.format')} gap="sm">
       {FORMAT_OPTIONS.map(({ format, icon }) => {
         const isSelected = format === selectedFormat;
-        const isEmpty = format === 'pins_csv' && !hasPins;
+        const unavailableReason = getUnavailableReason(format);
         const title = t(`summary.export.formats.${format}.title`);
         return (
           <Touchable
@@ -50,12 +51,8 @@ export function ExportFormatOptions({
               <IconTile icon={icon} tone={isSelected ? 'primary' : 'neutral'} />
               <Column isFlexible>
                 <AppText variant="rowTitle">{title}</AppText>
-                <AppText variant="caption" color={isEmpty ? 'warning' : 'textSecondary'}>
-                  {t(
-                    isEmpty
-                      ? 'summary.export.noPins'
-                      : `summary.export.formats.${format}.description`,
-                  )}
+                <AppText variant="caption" color={unavailableReason ? 'warning' : 'textSecondary'}>
+                  {unavailableReason ?? t(`summary.export.formats.${format}.description`)}
                 </AppText>
               </Column>
               <Icon

@@ -29,6 +29,11 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>): 
   const isRouteIncomplete = useRouteDownloadFraction(projectId) !== null;
   const header = <ScreenHeader title={t('summary.export.title')} subtitle={project?.name} />;
 
+  function getUnavailableReason(format: ExportFormat): string | null {
+    if (format === 'pins_csv') return hasPins ? null : t('summary.export.noPins');
+    return isRouteIncomplete ? t('summary.export.routeIncomplete') : null;
+  }
+
   if (isLoading || availableDates.length === 0) {
     return (
       <Screen header={header}>
@@ -50,7 +55,7 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>): 
       footer={
         <ExportControls
           request={{ projectId, localDate, format: selectedFormat }}
-          isDisabled={selectedFormat === 'pins_csv' ? !hasPins : isRouteIncomplete}
+          isDisabled={getUnavailableReason(selectedFormat) !== null}
         />
       }>
       <ScreenScrollView>
@@ -71,7 +76,7 @@ export function ExportScreen({ route, navigation }: RootScreenProps<'Export'>): 
           </AppText>
           <ExportFormatOptions
             selectedFormat={selectedFormat}
-            hasPins={hasPins}
+            getUnavailableReason={getUnavailableReason}
             onSelect={setSelectedFormat}
           />
           <AppText variant="caption" color="textSecondary" style={styles.label}>

@@ -88,6 +88,7 @@ describe('export', () => {
     await phone.setConnected(false);
     await openMenuItem(phone, 'export');
     expect(screen.getByText(phone.t('projectDetail.download.advice'))).toBeOnTheScreen();
+    expect(screen.getAllByText(phone.t('summary.export.routeIncomplete'))).toHaveLength(2);
     expect(screen.getByLabelText('파일 만들어 공유')).toBeDisabled();
 
     await phone.runAction(() => phone.setConnected(true));

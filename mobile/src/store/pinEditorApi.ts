@@ -54,7 +54,7 @@ async function loadPinEditorSetup(
       initialDraft.position ??
       (totals ?? summary.total)?.lastPosition ??
       (await findLatestPinPosition(services, projectId)),
-    routeDate: totals ? preferredDate : null,
+    routeDate: initialDraft.position || totals ? preferredDate : null,
   };
 }
 

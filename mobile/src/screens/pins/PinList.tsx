@@ -6,6 +6,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { SyncIndicator } from '../../components/SyncIndicator';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFocusedValue } from '../../hooks/useFocusedValue';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import type { PinListItem } from '../../records/PinService';
 import { useAppSelector } from '../../store/hooks';
@@ -41,7 +42,8 @@ export function PinList({
 }: PinListProps): ReactElement {
   const { data, error, originalArgs, hasNextPage, fetchNextPage, refetch } =
     useListPinsInfiniteQuery(filter);
-  const pins = useMemo(() => data?.pages.flat(), [data]);
+  const pages = useFocusedValue(data?.pages);
+  const pins = useMemo(() => pages?.flat(), [pages]);
   const isRestoring = useAppSelector(selectIsRestoring);
   const refreshControl = useSyncRefreshControl();
   const paddingBottom = useBottomInset() + bottomClearance;

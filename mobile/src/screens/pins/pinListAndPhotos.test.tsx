@@ -113,6 +113,19 @@ describe('pin list', () => {
     expect(listMemos()).toEqual(['Өдрийн хоол']);
   });
 
+  test('a hidden list does not render a new pin until its tab is selected', async () => {
+    const { phone, projectId } = await createProjectScenario();
+    await phone.createPin(projectId, { memo: 'lunch' });
+    await phone.render();
+    await phone.press('핀', 'tab');
+    await phone.press('설정', 'tab');
+
+    await phone.runAction(() => phone.createPin(projectId, { memo: 'well' }));
+    expect(screen.queryByText('well', { includeHiddenElements: true })).toBeNull();
+    await phone.press('핀', 'tab');
+    expect(screen.getByText('well')).toBeOnTheScreen();
+  });
+
   test('loads the next page at the end, and a new pin neither repeats nor hides a row', async () => {
     const { phone, projectId } = await createProjectScenario();
     const createPin = async (index: number) => {

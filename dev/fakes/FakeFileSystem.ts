@@ -20,10 +20,6 @@ export class FakeFileSystem implements Synchronous<FileSystem> {
     fs.mkdirSync(path, { recursive: true });
   }
 
-  listDirectory(path: string): string[] {
-    return fs.readdirSync(path);
-  }
-
   moveFile(sourcePath: string, destinationPath: string): void {
     if (fs.existsSync(destinationPath)) throw new Error(`EEXIST: ${destinationPath} exists`);
     this.disk.countWrite();

@@ -45,8 +45,9 @@ it('sends points compressed and lists them from a cursor', async () => {
   const [request] = network.listRequests('POST /sync/points');
   expect(request.bodyByteCount).toBeLessThan(request.bodyText.length / 8);
   expect(await api.listProjects()).toMatchObject([{ id: project.id, pointCount: 500 }]);
-  expect(await api.listPoints(project.id, null)).toEqual({ points, nextCursor: null });
-  expect((await api.listPoints(project.id, points[497].id)).points).toEqual(points.slice(498));
+  expect([...(await api.listPoints(project.id, null))]).toEqual([{ points, nextCursor: null }]);
+  const [lastPage] = await api.listPoints(project.id, points[497].id);
+  expect(lastPage.points).toEqual(points.slice(498));
 });
 
 it('repeats an upload and a download once after refreshing an expired token', async () => {

@@ -95,3 +95,30 @@ it('uploads again what a restored server lacks, even when the point counts are e
   expect(server.listPoints(projectId)).toEqual([...lostPoints, ...otherPoints]);
   expect(await listLocalPoints(phone, projectId)).toEqual([...lostPoints, ...otherPoints]);
 });
+
+it('keeps every fix that arrives during a backlog upload and during a restore', async () => {
+  const { phone, projectId } = await createPhoneWithProject();
+
+  async function recordDuringSync({ device, user }, startSync) {
+    const { id } = await user.projects.createProject(await user.projects.findProject(projectId));
+    await user.recorder.start(id);
+    let fixCount = 0;
+    user.sync.events.on('statusChange', () => {
+      fixCount += 1;
+      device.location.emitFix({
+        lat: 43 + fixCount / 1_000,
+        timeMs: device.clock.getTimeMs() + fixCount * 10_000,
+      });
+    });
+    await startSync(user.sync);
+    await device.waitUntilIdle();
+    expect(fixCount).toBeGreaterThan(5);
+    expect(await listLocalPoints({ user }, id)).toHaveLength(fixCount);
+  }
+
+  await storePoints(phone, projectId, 10_100);
+  await recordDuringSync(phone, sync => sync.syncNow());
+  const secondPhone = await createSignedInPhone(phone);
+  await recordDuringSync(secondPhone, sync => sync.openProject(projectId));
+  expect(await listLocalPoints(secondPhone, projectId)).toHaveLength(10_100);
+});

@@ -1,13 +1,9 @@
 import { type ListedProject, MAX_BATCH_SIZE, type PointPage } from '@ovoo/core';
-import { chunk } from 'es-toolkit';
 import { enqueuePoints, listPointSyncOps } from '../database/pointQueueRepository';
 import { findProject, setPointCursor } from '../database/projectRepository';
 import { listTrackPoints } from '../database/trackPointRepository';
 import { appendTrackPoints } from '../track/trackStorage';
 import { sendRequest, type SyncCycle } from './syncCycle';
-
-/** Bounds how long one transaction delays the recorder's writes. */
-const INSERT_CHUNK_SIZE = 1_000;
 
 export interface ScanOptions {
   startCursor: string | null;
@@ -79,31 +75,29 @@ export async function scanRemotePoints(
       progress: { stage: 'routeDownload', projectId, completedCount, totalCount },
     });
 
-    const page = await sendRequest(cycle, (api, signal) =>
+    const pages = await sendRequest(cycle, (api, signal) =>
       api.listPoints(projectId, cursor, signal),
     );
-    const unmatchedIds = new Set(page.points.map(point => point.id));
-    result.enqueuedCount += await enqueueUnlistedPoints(
-      cycle,
-      projectId,
-      cursor,
-      page,
-      unmatchedIds,
-    );
-    for (const points of chunk(
-      page.points.filter(point => unmatchedIds.has(point.id)),
-      INSERT_CHUNK_SIZE,
-    )) {
+    for (const page of pages) {
+      const unmatchedIds = new Set(page.points.map(point => point.id));
+      result.enqueuedCount += await enqueueUnlistedPoints(
+        cycle,
+        projectId,
+        cursor,
+        page,
+        unmatchedIds,
+      );
       const isProjectDeleted = await cycle.database.runTransaction(async transaction => {
         if (!(await findProject(transaction, projectId))) return true;
-        await appendTrackPoints(transaction, projectId, points);
+        const newPoints = page.points.filter(point => unmatchedIds.has(point.id));
+        await appendTrackPoints(transaction, projectId, newPoints);
+        await setPointCursor(transaction, projectId, page.points.at(-1)?.id ?? cursor);
         return false;
       });
       if (isProjectDeleted) return result;
-      result.downloadedCount += points.length;
+      result.downloadedCount += unmatchedIds.size;
+      cursor = page.nextCursor;
     }
-    await setPointCursor(cycle.database, projectId, page.points.at(-1)?.id ?? cursor);
-    cursor = page.nextCursor;
   } while (cursor !== null && !(isPreemptible && cycle.isNextCycleRequested()));
   return { ...result, isComplete: cursor === null };
 }

@@ -27,13 +27,13 @@ export function listPhotoVersions(
   return photoTable.listVersions(sql, IS_IN_LIVE_PIN, [projectId]);
 }
 
-/** Returns the photos that are not deleted, oldest first within each pin. */
+/** Returns the photos that are not deleted, in the order they were added: ids are UUIDv7. */
 export function listPhotoRows(sql: SqlExecutor, pinIds: readonly string[]): Promise<PhotoRow[]> {
   return sql.execute(
     `SELECT ${photoTable.selectList}, has_file AS hasFile,
        ${buildSyncStateColumns('sync_ops.entity_id = photos.id')}
      FROM photos WHERE pin_id IN (SELECT value FROM json_each(?)) AND deleted = 0
-     ORDER BY pin_id, taken_at, id`,
+     ORDER BY pin_id, id`,
     [JSON.stringify(pinIds)],
   );
 }

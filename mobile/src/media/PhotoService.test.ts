@@ -130,3 +130,11 @@ it('leaves no row without its files and no file without its row after a kill at 
     expect(device.fileSystem.listStoredFiles()).toHaveLength(photoCount * 3);
   }
 });
+
+it('keeps photos in the order they were added, whatever their capture times', async () => {
+  const { phone, device, projectId } = await createPhoneWithProject();
+  const pin = await phone.createPin(projectId, {}, [await createJpeg({ width: 10 })]);
+  device.clock.setTime(Date.UTC(2020, 0));
+  await phone.editPin(pin.id, {}, [await createJpeg({ width: 20 })]);
+  expect(await phone.user.photos.listPhotos(pin.id)).toMatchObject([{ width: 10 }, { width: 20 }]);
+});

@@ -55,7 +55,7 @@ export const CREATE_RECORD_TABLES: Migration = [
     is_uploaded INTEGER NOT NULL DEFAULT 0,
     has_file INTEGER NOT NULL DEFAULT 0
   )`,
-  'CREATE INDEX photos_by_pin ON photos (pin_id, taken_at, id)',
+  'CREATE INDEX photos_by_pin ON photos (pin_id, id)',
   'CREATE INDEX photos_without_file ON photos (pin_id) WHERE deleted = 0 AND has_file = 0',
 
   `CREATE TABLE documents (

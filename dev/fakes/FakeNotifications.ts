@@ -30,6 +30,10 @@ export class FakeNotifications implements Synchronous<Notifications> {
     for (const id of this.scheduled.keys()) this.cancelNotification(id);
   }
 
+  dismissDisplayedNotifications(): void {
+    this.displayed.clear();
+  }
+
   private cancelNotification(id: string): void {
     this.timers.get(id)?.();
     this.timers.delete(id);

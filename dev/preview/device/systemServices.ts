@@ -40,6 +40,7 @@ export function createSystemServices(simulator: Simulator): SystemServices {
       scheduleNotification: (id, content, timeMs) =>
         Promise.resolve(void scheduledNotifications.set(id, { ...content, timeMs })),
       cancelScheduledNotifications: () => Promise.resolve(scheduledNotifications.clear()),
+      dismissDisplayedNotifications: () => updateSystem({ notifications: {} }),
     },
     tokenStorage: {
       readItem: () => Promise.resolve(localStorage.getItem(TOKEN_STORAGE_KEY)),

@@ -28,4 +28,5 @@ export interface Notifications {
   /** The system displays it at `timeMs`, which must be in the future, even if the app has exited. */
   scheduleNotification(id: string, content: NotificationContent, timeMs: number): Promise<void>;
   cancelScheduledNotifications(): Promise<void>;
+  dismissDisplayedNotifications(): Promise<void>;
 }

@@ -126,3 +126,13 @@ it.each([0, 1, 2])(
     expect(device.location.watcherCount).toBeLessThanOrEqual(isStillSignedIn ? 1 : 0);
   },
 );
+
+test("sign-out dismisses the alerts that name the user's project", async () => {
+  const phone = await createSignedInPhone();
+  await phone.user.recorder.start((await phone.createProject()).id);
+  await phone.device.advanceTime(30 * 60_000);
+  expect(phone.device.notifications.displayed.size).toBe(1);
+
+  await phone.signOut();
+  expect(phone.device.notifications.displayed.size).toBe(0);
+});

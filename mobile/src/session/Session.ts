@@ -133,7 +133,7 @@ export class Session {
       userId: user.id,
       storage: this.storage,
       oauthApi: this.oauthApi,
-      onExpired: () => void this.forceSignOut().catch(this.reportUnexpectedError),
+      onExpired: () => void this.endSession({ isExpired: true }),
       onWriteError: once(this.reportUnexpectedError),
     });
     this.setState({ status: 'signed_in', user });
@@ -147,21 +147,24 @@ export class Session {
     this.credentials?.close();
     this.credentials = null;
     this.setState(createSignedOutState(isExpired ? 'session_expired' : null));
-    await this.storage
-      .clearSession({ isExpired }, this.options.waitUntilSettled())
-      .catch(this.reportUnexpectedError);
+    await Promise.all([
+      this.storage
+        .clearSession({ isExpired }, this.options.waitUntilSettled())
+        .catch(this.reportUnexpectedError),
+      this.replaceNotifications({ isExpired }).catch(this.reportUnexpectedError),
+    ]);
   }
 
-  private async forceSignOut(): Promise<void> {
+  /** Displayed alerts name this user's projects, which the phone's next user must not see. */
+  private async replaceNotifications({ isExpired }: { isExpired: boolean }): Promise<void> {
     const { device, t } = this.options;
-    await Promise.all([
-      device.notifications.displayNotification(SIGN_OUT_NOTIFICATION_ID, {
-        title: t('session.notification.title'),
-        body: t('session.notification.body'),
-        channelName: t('recording.alertChannel'),
-      }),
-      this.endSession({ isExpired: true }),
-    ]);
+    await device.notifications.dismissDisplayedNotifications();
+    if (!isExpired) return;
+    await device.notifications.displayNotification(SIGN_OUT_NOTIFICATION_ID, {
+      title: t('session.notification.title'),
+      body: t('session.notification.body'),
+      channelName: t('recording.alertChannel'),
+    });
   }
 
   private setState(state: SessionState): void {

@@ -31,3 +31,9 @@ test('cancels scheduled notifications and keeps displayed ones', async () => {
   expect(notifeeModule.cancelTriggerNotifications).toHaveBeenCalled();
   expect(notifeeModule.displayedNotifications.has('signed-out')).toBe(true);
 });
+
+test('dismisses displayed notifications', async () => {
+  await notifications.displayNotification('reminder', CONTENT);
+  await notifications.dismissDisplayedNotifications();
+  expect(notifeeModule.displayedNotifications.size).toBe(0);
+});

@@ -34,4 +34,5 @@ export const notifications: Notifications = {
     });
   },
   cancelScheduledNotifications: () => notifee.cancelTriggerNotifications(),
+  dismissDisplayedNotifications: () => notifee.cancelDisplayedNotifications(),
 };

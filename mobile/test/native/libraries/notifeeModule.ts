@@ -33,6 +33,7 @@ export const notifeeModule = {
   }),
   cancelDisplayedNotification: async (id: string) =>
     void notifeeModule.displayedNotifications.delete(id),
+  cancelDisplayedNotifications: async () => notifeeModule.displayedNotifications.clear(),
   cancelTriggerNotification: jest.fn().mockResolvedValue(undefined),
   cancelTriggerNotifications: jest.fn().mockResolvedValue(undefined),
   createChannel: jest.fn().mockResolvedValue(undefined),

@@ -87,7 +87,7 @@ export class SyncEngine {
   /** Downloads the project's route, documents and photos, now and in later cycles. */
   async openProject(projectId: string): Promise<void> {
     this.openedProjectId = projectId;
-    this.downloadBackoff.expireDelays(MAX_RETRY_DELAY_MS);
+    this.downloadBackoff.expireDelays(Infinity);
     await markProjectOpened(this.dependencies.database, projectId).catch(this.reportError);
     await this.scheduler.requestCycle();
   }

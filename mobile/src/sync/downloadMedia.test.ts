@@ -61,3 +61,14 @@ it('uploads photos while a document does not fit into storage', async () => {
   await phone.device.advanceTime(MINUTE_MS);
   expect(phone.server.listPhotos(projectId)).toHaveLength(1);
 });
+
+it('downloads a document as soon as its project is opened, even after hours of failures', async () => {
+  const { phone, projectId, pdf, readDocument } = await createScenarioWithRemoteDocument();
+  phone.device.network.injectFault('lost_request', { route: DOWNLOAD_ROUTE });
+  await phone.user.sync.syncNow();
+  await phone.device.advanceTime(180 * MINUTE_MS);
+  phone.device.network.clearFaults();
+
+  await phone.user.sync.openProject(projectId);
+  expect(await readDocument()).toEqual(pdf);
+});

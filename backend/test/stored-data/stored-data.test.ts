@@ -9,9 +9,9 @@ import { ApiClient } from '../api-client';
 import { listMediaFiles, listReferencedFiles, readAllTables } from '../inspect-storage';
 import { startTestBackend } from '../start-test-backend';
 import { createTestDatabase, runSql } from '../test-database';
-import EXPECTED_RESPONSES from './fixture-0003/responses.json';
+import EXPECTED_RESPONSES from './fixture-0004/responses.json';
 
-const FIXTURE_DIRECTORY = path.join(__dirname, 'fixture-0003');
+const FIXTURE_DIRECTORY = path.join(__dirname, 'fixture-0004');
 let dump, backend, migratedTables;
 
 beforeAll(async () => {
@@ -38,6 +38,12 @@ test('the fixture migrates to the latest schema and keeps every row', async () =
     ...expectedCounts,
     schema_migrations: migrationFiles.length,
   });
+});
+
+test('the stored namespace of user ids survives the migration and a new JWT_SECRET', async () => {
+  expect(await backend.database.queryRows('SELECT namespace FROM user_id_namespace')).toEqual([
+    { namespace: '6f1c0c52-8a3e-4d47-9b1a-2f5d7e9c4a10' },
+  ]);
 });
 
 test('each user reads the same records and files as before the migration', async () => {

@@ -1,8 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { enqueuePoints } from '../src/database/pointQueueRepository';
 import { listTrackPoints } from '../src/database/trackPointRepository';
 import { createPointFactory } from '../src/recording/pointFactory';
-import { appendTrackPoints } from '../src/track/trackStorage';
+import { writeLocalPoints } from '../src/records/pointWrites';
 import { createSignedInPhone, type TestPhoneOptions } from './createTestPhone';
 import type { TestPhone } from './TestPhone';
 
@@ -39,13 +38,7 @@ export async function storePoints(
     }),
   );
   await phone.user.database.runTransaction(async transaction => {
-    await appendTrackPoints(transaction, projectId, points);
-    await enqueuePoints(
-      transaction,
-      projectId,
-      points.map(point => point.id),
-      startTimeMs,
-    );
+    await writeLocalPoints(transaction, projectId, points, startTimeMs);
   });
   return points;
 }

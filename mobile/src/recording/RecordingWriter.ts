@@ -2,7 +2,6 @@ import { canChangeStatus, MAX_BATCH_SIZE, type ProjectStatus, type TrackPoint } 
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 import type { Transaction } from '../database/Database';
-import { enqueuePoints } from '../database/pointQueueRepository';
 import { findProject } from '../database/projectRepository';
 import {
   deleteActiveRecording,
@@ -11,7 +10,7 @@ import {
 } from '../database/recordingRepository';
 import type { CancelTimer } from '../device';
 import { writeProjectStatus } from '../records/projectWrites';
-import { appendTrackPoints } from '../track/trackStorage';
+import { writeLocalPoints } from '../records/pointWrites';
 import type { RecorderDependencies } from './recorderDependencies';
 
 const RETRY_DELAY_MS = 15_000;
@@ -106,9 +105,7 @@ export class RecordingWriter {
     // A deletion can commit between a fix and its write.
     if (!(await findProject(transaction, projectId))) return;
     const nowMs = this.dependencies.clock.getTimeMs();
-    const pointIds = points.map(point => point.id);
-    await appendTrackPoints(transaction, projectId, points);
-    await enqueuePoints(transaction, projectId, pointIds, nowMs);
+    await writeLocalPoints(transaction, projectId, points, nowMs);
     await updateLastActiveTime(transaction, { projectId, lastActiveTimeMs: nowMs });
   }
 
